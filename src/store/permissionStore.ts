@@ -1,0 +1,41 @@
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '@/services';
+import type { PermissionStatus } from '@/services/microphonePermission';
+import type { TryOperation } from './notifier';
+
+export interface PermissionState {
+  status: PermissionStatus;
+  /** Shows the system dialog, or the system settings after a permanent denial. */
+  requestPermission: () => Promise<void>;
+}
+
+export async function createPermissionStore(
+  { appLifecycle, microphonePermission, logError }: Services,
+  tryOperation: TryOperation,
+) {
+  const store = createStore<PermissionState>((set, get) => ({
+    status: 'undetermined',
+
+    async requestPermission() {
+      await tryOperation('Allow the microphone for Pegbox in your phone’s settings.', async () => {
+        if (get().status === 'blocked') await microphonePermission.openSystemSettings();
+        else set({ status: await microphonePermission.requestAccess() });
+      });
+    },
+  }));
+
+  async function refreshStatus(): Promise<void> {
+    try {
+      store.setState({ status: await microphonePermission.getStatus() });
+    } catch (error) {
+      logError(error);
+    }
+  }
+
+  // This must never request: Android reports its permission dialog as a return to the foreground.
+  appLifecycle.subscribe((isInForeground) => {
+    if (isInForeground) void refreshStatus();
+  });
+  await refreshStatus();
+  return store;
+}
