@@ -1,0 +1,3 @@
+export function DeleteSessionsRow() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Button } from '@/components/Button';
+
+export function HistoryCard({ onPress }: { onPress: () => void }) {
+  return <Button label="Session History" onPress={onPress} />;
+}

@@ -1,0 +1,3 @@
+export function RecorderBarItem() {
+  return null;
+}
