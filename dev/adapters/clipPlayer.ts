@@ -1,0 +1,3 @@
+import type { ClipPlayer } from '@/services/clipPlayer';
+
+export const browserClipPlayer = {} as ClipPlayer;

@@ -1,0 +1,3 @@
+import type { ClipRecorder } from '@/services/clipRecorder';
+
+export const browserClipRecorder = {} as ClipRecorder;

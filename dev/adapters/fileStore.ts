@@ -1,0 +1,3 @@
+import type { FileStore } from '@/services/fileStore';
+
+export const browserFileStore = {} as FileStore;
