@@ -4,6 +4,7 @@ const expoPreset = require('jest-expo/jest-preset');
 process.env.TZ = 'Europe/Berlin';
 
 const sharedConfig = {
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupTimers.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
@@ -16,8 +17,10 @@ const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
 const reactNativeConfig = {
   ...sharedConfig,
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/setupReactNative.ts',
+  ],
   transform: { '\\.mjs$': babelTransform },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-nati|@react-nav|@?expo|lucide|pressto|@shopify|@gorhom|standard-navigation|fourier-transform)',

@@ -1,0 +1,25 @@
+// The real sheet needs native layout events. The browser tests exercise it.
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+
+export { Fragment as BottomSheetModalProvider } from 'react';
+export {
+  ScrollView as BottomSheetScrollView,
+  TextInput as BottomSheetTextInput,
+} from 'react-native';
+
+export const useBottomSheetInternal = () => null;
+export const useBottomSheetTimingConfigs = (config: unknown) => config;
+
+interface BottomSheetModalProps {
+  ref: Ref<{ present(): void; dismiss(): void }>;
+  children: ReactNode;
+}
+
+export function BottomSheetModal({ ref, children }: BottomSheetModalProps) {
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
+  return isPresented ? children : null;
+}
