@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH, type TimerMode } from '@/constants/timer';
+import { createTextInputSchema } from '../schemas';
+
+export interface PracticeSession {
+  id: string;
+  label: string | null;
+  mode: TimerMode;
+  plannedSec: number | null;
+  actualSec: number;
+  startedAt: string;
+  endedAt: string;
+  /** True only for a countdown that reached zero. */
+  completed: boolean;
+  note: string | null;
+}
+
+const convertBlankToNull = v.transform((text: string) => (text === '' ? null : text));
+
+export const labelInputSchema = v.pipe(
+  createTextInputSchema({ maxLength: MAX_LABEL_LENGTH }),
+  convertBlankToNull,
+);
+
+export const noteInputSchema = v.pipe(
+  createTextInputSchema({ maxLength: MAX_NOTE_LENGTH, isMultiline: true }),
+  convertBlankToNull,
+);
+
+export const sessionDraftSchema = v.object({ label: labelInputSchema, note: noteInputSchema });
+
+/** The editable fields of a session, as typed. */
+export type SessionDraft = v.InferInput<typeof sessionDraftSchema>;
