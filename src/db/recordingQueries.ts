@@ -1,7 +1,73 @@
-import type { Connection } from './connection';
+import * as v from 'valibot';
+import type { Clip, ClipFile, ClipTotals } from '@/lib/recorder/clips';
+import type { SqlExecutor } from './connection';
+import { createTableQueries, parseRows, sqlBooleanSchema, type TableQueries } from './tableQueries';
 
-export type RecordingQueries = object;
+export type ClipCursor = Pick<Clip, 'createdAt' | 'id'>;
 
-export function createRecordingQueries(_connection: Connection): RecordingQueries {
-  return {};
+export interface RecordingQueries extends TableQueries<Clip> {
+  /** The newest clips that are older than `cursor`, or the newest of all without one. */
+  listPage(pageSize: number, cursor?: ClipCursor): Promise<Clip[]>;
+  listFiles(): Promise<ClipFile[]>;
+  getTotals(): Promise<ClipTotals>;
+  deleteByFileNames(fileNames: string[]): Promise<void>;
+}
+
+const NEWEST_FIRST = 'createdAt DESC, id DESC';
+
+const fileRowSchema = v.object({ fileName: v.string(), sizeBytes: v.fallback(v.number(), 0) });
+
+const recordingRowSchema = v.object({
+  ...fileRowSchema.entries,
+  id: v.string(),
+  name: v.string(),
+  durationMs: v.pipe(v.number(), v.minValue(1)),
+  quality: v.picklist(['standard', 'high']),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  loop: sqlBooleanSchema,
+  waveform: v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.number())), []),
+});
+
+const totalsRowSchema = v.object({ clipCount: v.number(), sizeBytes: v.number() });
+
+export function createRecordingQueries(executor: SqlExecutor): RecordingQueries {
+  return {
+    ...createTableQueries<Clip>(executor, {
+      tableName: 'recordings',
+      orderBy: NEWEST_FIRST,
+      rowSchema: recordingRowSchema,
+      serializeEntity: (clip) => ({
+        ...clip,
+        loop: Number(clip.loop),
+        waveform: JSON.stringify(clip.waveform),
+      }),
+    }),
+
+    async listPage(pageSize, cursor) {
+      const filter = cursor ? 'WHERE (createdAt, id) < (?, ?)' : '';
+      const rows = await executor.selectRows(
+        `SELECT * FROM recordings ${filter} ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+        cursor ? [cursor.createdAt, cursor.id, pageSize] : [pageSize],
+      );
+      return parseRows(recordingRowSchema, rows);
+    },
+
+    async listFiles() {
+      const rows = await executor.selectRows('SELECT fileName, sizeBytes FROM recordings');
+      return parseRows(fileRowSchema, rows);
+    },
+
+    async getTotals() {
+      const [row] = await executor.selectRows(
+        'SELECT COUNT(*) AS clipCount, TOTAL(sizeBytes) AS sizeBytes FROM recordings',
+      );
+      return v.parse(totalsRowSchema, row);
+    },
+
+    deleteByFileNames: (fileNames) =>
+      executor.runStatement(
+        'DELETE FROM recordings WHERE fileName IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(fileNames)],
+      ),
+  };
 }

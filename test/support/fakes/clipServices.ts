@@ -1,14 +1,14 @@
-import type { Services } from '@/services';
+import { createFakeClipPlayer } from './clipPlayer';
+import { createFakeClipRecorder } from './clipRecorder';
+import { createFakeFileStore, type FakeDisk } from './fileStore';
 import type { FakeProcess } from './process';
 
-/** The clip files of a fake phone. They outlive each launch of the app. */
-export function createFakeDisk() {
-  return {};
-}
+export { createFakeDisk } from './fileStore';
 
-export function createFakeClipServices(
-  _disk: ReturnType<typeof createFakeDisk>,
-  _process: FakeProcess,
-) {
-  return {} as Pick<Services, 'clipPlayer' | 'clipRecorder' | 'fileStore'>;
+export function createFakeClipServices(disk: FakeDisk, process: FakeProcess) {
+  return {
+    clipPlayer: createFakeClipPlayer(disk, process),
+    clipRecorder: createFakeClipRecorder(disk, process),
+    fileStore: createFakeFileStore(disk, process),
+  };
 }

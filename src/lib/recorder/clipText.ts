@@ -1,0 +1,45 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { QUALITY_LABELS } from '@/constants/audio';
+import { formatCount } from '../text';
+import { formatClockDuration } from '../time';
+import type { Clip, ClipTotals } from './clips';
+
+export function formatDefaultClipName(createdAt: Date): string {
+  return `Clip ${format(createdAt, 'yyyy-MM-dd HH:mm')}`;
+}
+
+/** "40 KB", "2.3 MB" or "1.2 GB", in the decimal units that phones use for storage. */
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1e3);
+  if (kilobytes < 1e3) return `${kilobytes} KB`;
+  const megabytes = (sizeBytes / 1e6).toFixed(1);
+  return Number(megabytes) < 1e3 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
+}
+
+/** Whole seconds, as the recorder counted them. A clip never reads as 0:00 long. */
+export function getDisplayedDurationSec({ durationMs }: Clip): number {
+  return Math.max(1, Math.floor(durationMs / 1000));
+}
+
+export function formatClipDuration(clip: Clip): string {
+  return formatClockDuration(getDisplayedDurationSec(clip));
+}
+
+function formatClipDate(date: Date, today: Date): string {
+  const ageDays = differenceInCalendarDays(today, date);
+  if (ageDays === 0) return `Today ${format(date, 'HH:mm')}`;
+  if (ageDays === 1) return 'Yesterday';
+  return format(date, date.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "Today 18:31 · High · 2.3 MB". */
+export function formatClipDetails({ createdAt, quality, sizeBytes }: Clip, today: Date): string {
+  const date = formatClipDate(new Date(createdAt), today);
+  return `${date} · ${QUALITY_LABELS[quality]} · ${formatFileSize(sizeBytes)}`;
+}
+
+/** "4 clips · 5.2 MB". */
+export function formatClipTotals({ clipCount, sizeBytes }: ClipTotals): string {
+  return `${formatCount(clipCount, 'clip')} · ${formatFileSize(sizeBytes)}`;
+}
