@@ -31,6 +31,15 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
   return new Promise((resolve) => usePendingConfirmation.setState({ ...options, resolve }, true));
 }
 
+export function requestDiscardConfirmation(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Discard your changes?',
+    message: 'They haven’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  });
+}
+
 /** Mounted once, at the root of the app. */
 export function ConfirmDialog() {
   const palette = usePalette();
