@@ -66,7 +66,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
-        imageWidth: 180,
+        imageWidth: 160,
         backgroundColor: BACKGROUND_COLORS.light,
         dark: { image: './assets/splash-dark.png', backgroundColor: BACKGROUND_COLORS.dark },
       },
