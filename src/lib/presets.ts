@@ -9,8 +9,15 @@ import { convertNoteToMidi, type Note, PITCH_CLASSES } from './notes';
 import { isInRange } from './numbers';
 import { createTextInputSchema } from './schemas';
 
-// prettier-ignore
-export const INSTRUMENTS = ['guitar', 'bass', 'ukulele', 'violin', 'banjo', 'chromatic', 'other'] as const;
+export const STRING_INSTRUMENTS = [
+  'guitar',
+  'bass',
+  'ukulele',
+  'violin',
+  'banjo',
+  'other',
+] as const;
+export const INSTRUMENTS = [...STRING_INSTRUMENTS, 'chromatic'] as const;
 
 export type Instrument = (typeof INSTRUMENTS)[number];
 

@@ -8,13 +8,15 @@ import {
 import { NOTE_NAMINGS } from './noteNames';
 import { createIntegerSchema } from './schemas';
 
+export const TRANSPOSITIONS = ['C', 'Bb', 'Eb', 'F'] as const;
+
 /** Each field falls back to its own default, so one invalid value does not reset the others. */
 export const settingsSchema = v.object({
   a4Hz: v.fallback(createIntegerSchema(A4_RANGE_HZ), 440),
   toleranceCents: v.fallback(createIntegerSchema(TOLERANCE_RANGE_CENTS), 5),
   smoothing: v.fallback(createIntegerSchema(SMOOTHING_RANGE), 50),
   noteNaming: v.fallback(v.picklist(NOTE_NAMINGS), 'sharps'),
-  transposition: v.fallback(v.picklist(['C', 'Bb', 'Eb', 'F']), 'C'),
+  transposition: v.fallback(v.picklist(TRANSPOSITIONS), 'C'),
   recordQuality: v.fallback(v.picklist(['standard', 'high']), 'standard'),
   theme: v.fallback(v.picklist(['light', 'dark', 'system']), 'system'),
   activePresetId: v.fallback(v.string(), CHROMATIC_PRESET_ID),

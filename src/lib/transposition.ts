@@ -1,9 +1,17 @@
+import { formatPitchClass, type NoteNaming } from './noteNames';
 import type { Transposition } from './settings';
 
-/** `semitones` is how far the written note lies above the sounding one. */
-export const TRANSPOSITIONS: Record<Transposition, { keyName: string; semitones: number }> = {
-  C: { keyName: 'C', semitones: 0 },
-  Bb: { keyName: 'B♭', semitones: 2 },
-  Eb: { keyName: 'E♭', semitones: 9 },
-  F: { keyName: 'F', semitones: 7 },
+/** How far the written note lies above the sounding one. */
+export const TRANSPOSITION_SEMITONES: Record<Transposition, number> = { C: 0, Bb: 2, Eb: 9, F: 7 };
+
+// These keys are named with flats, even by musicians who otherwise prefer sharps.
+const FLAT_KEY_NAMES: Record<NoteNaming, { Bb: string; Eb: string }> = {
+  sharps: { Bb: 'B♭', Eb: 'E♭' },
+  flats: { Bb: 'B♭', Eb: 'E♭' },
+  solfege: { Bb: 'Si♭', Eb: 'Mi♭' },
+  german: { Bb: 'B', Eb: 'Es' },
 };
+
+export function formatTranspositionKey(key: Transposition, naming: NoteNaming): string {
+  return key === 'C' || key === 'F' ? formatPitchClass(key, naming) : FLAT_KEY_NAMES[naming][key];
+}

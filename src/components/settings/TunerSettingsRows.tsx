@@ -8,9 +8,9 @@ import { SPACING } from '@/constants/tokens';
 import { A4_RANGE_HZ, SMOOTHING_RANGE, TOLERANCE_RANGE_CENTS } from '@/constants/tuner';
 import { useStores, useStoreValue } from '@/hooks/useStores';
 import type { NoteNaming } from '@/lib/noteNames';
-import type { Transposition } from '@/lib/settings';
+import { TRANSPOSITIONS } from '@/lib/settings';
 import { formatCount } from '@/lib/text';
-import { TRANSPOSITIONS } from '@/lib/transposition';
+import { formatTranspositionKey } from '@/lib/transposition';
 import { SliderRow } from './SliderRow';
 
 const NOTE_NAMING_OPTIONS: ChoiceOption<NoteNaming>[] = [
@@ -20,10 +20,12 @@ const NOTE_NAMING_OPTIONS: ChoiceOption<NoteNaming>[] = [
   { value: 'german', label: 'German (H)' },
 ];
 
-const TRANSPOSITION_OPTIONS: ChoiceOption<Transposition>[] = [
-  { value: 'C', label: 'None' },
-  ...(['Bb', 'Eb', 'F'] as const).map((value) => ({ value, label: TRANSPOSITIONS[value].keyName })),
-];
+function listTranspositionOptions(naming: NoteNaming) {
+  return TRANSPOSITIONS.map((value) => ({
+    value,
+    label: value === 'C' ? 'None' : formatTranspositionKey(value, naming),
+  }));
+}
 
 /** Shown both in Settings and in the tuner's own sheet. */
 export function TunerSettingsRows() {
@@ -76,7 +78,7 @@ export function TunerSettingsRows() {
       <OptionRow label="Transposition" description="Chromatic preset only">
         <Select
           label="Transposition"
-          options={TRANSPOSITION_OPTIONS}
+          options={listTranspositionOptions(settings.noteNaming)}
           value={settings.transposition}
           onChange={(transposition) => update({ transposition })}
         />

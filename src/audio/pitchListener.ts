@@ -1,0 +1,103 @@
+import { createPitchTracker, type PitchTracker } from '@/lib/pitch/tracker';
+import type { AudioFrame, PitchSource } from '@/services/pitchSource';
+import type { AudioClient } from './audioClient';
+import type { AudioCoordinator } from './audioCoordinator';
+
+/** `muted` means that frames arrive but hold only zeros, as when the system blocks the input. */
+export type MicrophoneStatus = 'closed' | 'open' | 'muted' | 'failed';
+
+interface PitchListenerCallbacks {
+  /** Called for each frame. `hz` is `null` when the frame has no pitch. */
+  onPitch(hz: number | null, frameDurationSec: number): void;
+  onStatusChange(status: MicrophoneStatus): void;
+}
+
+// The watchdog counts checks instead of time, so a blocked JavaScript thread is not a timeout.
+const WATCHDOG_INTERVAL_MS = 250;
+const MAX_CHECKS_WITHOUT_FRAME = 4;
+/** After this much audio, a restarted microphone may be restarted again. */
+const RECOVERY_DURATION_SEC = 2;
+const MUTE_TIMEOUT_SEC = 5;
+
+/** Runs the pitch tracker on the microphone, and restarts a stalled microphone once. */
+export function createPitchListener(
+  audio: AudioCoordinator,
+  pitchSource: PitchSource,
+  { onPitch, onStatusChange }: PitchListenerCallbacks,
+) {
+  let status: MicrophoneStatus = 'closed';
+  let tracker: PitchTracker | null = null;
+  let trackerSampleRateHz = 0;
+  let watchdogId: ReturnType<typeof setInterval> | undefined;
+  let checksWithoutFrame = 0;
+  let sinceRestartSec = Infinity;
+  let zeroInputDurationSec = 0;
+  let isRequested = false;
+
+  function setStatus(nextStatus: MicrophoneStatus): void {
+    if (nextStatus === status) return;
+    status = nextStatus;
+    onStatusChange(status);
+  }
+
+  function handleFrame({ samples, sampleRateHz }: AudioFrame): void {
+    if (!isRequested) return;
+    if (!tracker || sampleRateHz !== trackerSampleRateHz) {
+      tracker = createPitchTracker(sampleRateHz);
+      trackerSampleRateHz = sampleRateHz;
+    }
+    const frameDurationSec = samples.length / sampleRateHz;
+    checksWithoutFrame = 0;
+    sinceRestartSec += frameDurationSec;
+    zeroInputDurationSec = samples.some(Boolean) ? 0 : zeroInputDurationSec + frameDurationSec;
+    setStatus(zeroInputDurationSec >= MUTE_TIMEOUT_SEC ? 'muted' : 'open');
+    onPitch(tracker.push(samples)?.hz ?? null, frameDurationSec);
+  }
+
+  function restartOrFail(): void {
+    if (!isRequested) return;
+    if (sinceRestartSec < RECOVERY_DURATION_SEC) {
+      void audio.releaseActivity('tuner', 'failure');
+    } else {
+      sinceRestartSec = 0;
+      requestMicrophone();
+    }
+  }
+
+  const client: AudioClient = {
+    async start() {
+      tracker = null;
+      checksWithoutFrame = 0;
+      zeroInputDurationSec = 0;
+      await pitchSource.start(handleFrame, restartOrFail);
+      watchdogId = setInterval(() => {
+        checksWithoutFrame += 1;
+        if (checksWithoutFrame === MAX_CHECKS_WITHOUT_FRAME + 1) restartOrFail();
+      }, WATCHDOG_INTERVAL_MS);
+    },
+    stop() {
+      clearInterval(watchdogId);
+      if (status !== 'failed') setStatus('closed');
+      return pitchSource.stop();
+    },
+    onEnd(reason) {
+      isRequested = false;
+      if (reason === 'failure') setStatus('failed');
+    },
+  };
+
+  function requestMicrophone(): void {
+    void audio.requestActivity('tuner', client);
+    // Set afterwards, because the call above first ends the previous request.
+    isRequested = true;
+  }
+
+  return {
+    startListening() {
+      sinceRestartSec = Infinity;
+      setStatus('closed');
+      requestMicrophone();
+    },
+    stopListening: () => void audio.releaseActivity('tuner'),
+  };
+}

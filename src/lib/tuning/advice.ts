@@ -1,0 +1,21 @@
+import type { Reading } from './reading';
+import type { StringLock } from './stringLock';
+
+export type TuningAdvice =
+  | 'none'
+  | 'tuneUp'
+  | 'tuneDown'
+  /** The pitch is too far from every string to tell which one is being tuned. */
+  | 'selectString'
+  | 'moveLock'
+  | 'breakRisk';
+
+const MAX_STRING_DISTANCE_CENTS = 150;
+
+export function selectAdvice({ cents, status }: Reading, lock: StringLock | null): TuningAdvice {
+  if (lock && lock.suggestedStringIndex !== null) return 'moveLock';
+  if (lock && cents > MAX_STRING_DISTANCE_CENTS) return 'breakRisk';
+  if (!lock && Math.abs(cents) > MAX_STRING_DISTANCE_CENTS) return 'selectString';
+  if (status === 'inTune') return 'none';
+  return status === 'flat' ? 'tuneUp' : 'tuneDown';
+}

@@ -1,0 +1,41 @@
+import { findNearestMidi, getDistanceCents, type Reading } from './reading';
+
+export interface StringLock {
+  stringIndex: number;
+  /** The last pitch that was attributed to the locked string. */
+  lastPitch: number | null;
+  /** Another string that was played instead. It outlasts the note, so the user can select it. */
+  suggestedStringIndex: number | null;
+}
+
+/** A peg does not move a string further than this between two plucks. */
+const MAX_PEG_STEP_CENTS = 150;
+/** A string that has not been tuned yet is still expected within this distance of its note. */
+const OTHER_STRING_RANGE_CENTS = 100;
+/** The first readings of a note can be transients. */
+const MIN_NOTE_DURATION_SEC = 0.1;
+
+export function createStringLock(stringIndex: number): StringLock {
+  return { stringIndex, lastPitch: null, suggestedStringIndex: null };
+}
+
+/** Distinguishes a locked string that moves gradually from a jump to another string. */
+export function advanceStringLock(
+  lock: StringLock,
+  reading: Reading,
+  stringMidis: number[],
+): StringLock {
+  const { pitch, noteDurationSec } = reading;
+  const nearestMidi = findNearestMidi(pitch, stringMidis);
+  const isNearOtherString =
+    nearestMidi !== stringMidis[lock.stringIndex] &&
+    getDistanceCents(pitch, nearestMidi) <= OTHER_STRING_RANGE_CENTS;
+  const hasJumped =
+    lock.lastPitch === null || getDistanceCents(pitch, lock.lastPitch) > MAX_PEG_STEP_CENTS;
+
+  if (isNearOtherString && hasJumped) {
+    return { ...lock, suggestedStringIndex: stringMidis.indexOf(nearestMidi) };
+  }
+  const lastPitch = noteDurationSec >= MIN_NOTE_DURATION_SEC ? pitch : lock.lastPitch;
+  return { ...lock, lastPitch, suggestedStringIndex: null };
+}
