@@ -21,6 +21,7 @@ export function createBrowserAudioOutput(): AudioOutput {
     },
 
     async suspend() {
+      if (context.state !== 'running') return;
       await new Promise((resolve) => setTimeout(resolve, OUTPUT_DRAIN_MS));
       await context.suspend();
     },

@@ -56,7 +56,9 @@ export function createSessionController(
     async deactivateSession() {
       invalidateSession();
       session.setFocus(null);
-      await setOutputRunning(false);
+      // Unconditional, because a `suspend` during an iOS interruption has no effect.
+      await output.suspend();
+      isOutputRunning = false;
       await session.deactivate();
     },
   };

@@ -17,6 +17,7 @@ export function bindKeepAwake(audio: AudioCoordinator, keepAwake: KeepAwake): vo
 const NOTIFICATIONS: { activity: AudioActivity; title: string }[] = [
   { activity: 'metronome', title: 'Metronome' },
   { activity: 'countdown', title: 'Practice timer' },
+  { activity: 'chime', title: 'Practice timer' },
 ];
 
 export function bindPlaybackNotification(
@@ -27,10 +28,9 @@ export function bindPlaybackNotification(
     NOTIFICATIONS.find(({ activity }) => runningActivities.includes(activity));
 
   audio.subscribe((state, previousState) => {
-    const notification = findNotification(state);
-    if (notification !== findNotification(previousState)) {
-      playbackNotification.setTitle(notification?.title ?? null);
-    }
+    const title = findNotification(state)?.title;
+    if (title !== findNotification(previousState)?.title)
+      playbackNotification.setTitle(title ?? null);
   });
 
   playbackNotification.subscribeToPause(() => {

@@ -6,13 +6,19 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './choice';
 import { Touchable } from './Touchable';
 
+interface SegmentPickerProps<Value> extends ChoiceProps<Value> {
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 export function SegmentPicker<Value extends string>({
   label,
   options,
   value,
   onChange,
+  isDisabled,
   style,
-}: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }) {
+}: SegmentPickerProps<Value>) {
   const palette = usePalette();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const selectionStyle = useAnimatedStyle(() => ({
@@ -38,6 +44,7 @@ export function SegmentPicker<Value extends string>({
           label={option.label}
           role="radio"
           isSelected={option.value === value}
+          isDisabled={isDisabled && option.value !== value}
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >

@@ -7,7 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Slider as AwesomeSlider } from 'react-native-awesome-slider';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import {
+  type SharedValue,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { clampToRange, type NumberRange } from '@/lib/numbers';
@@ -15,6 +20,8 @@ import { clampToRange, type NumberRange } from '@/lib/numbers';
 export interface SliderProps {
   label: string;
   value: number;
+  /** Moves the thumb without a render. `value` then serves only the screen reader. */
+  liveValue?: SharedValue<number>;
   /** How a screen reader reads `value`, such as "96 BPM". */
   valueText: string;
   range: NumberRange;
@@ -37,6 +44,7 @@ const renderNoBubble = () => null;
 export function Slider({
   label,
   value,
+  liveValue,
   valueText,
   range,
   accessibilityStep = 1,
@@ -52,8 +60,15 @@ export function Slider({
   const maximumValue = useDerivedValue(() => max);
 
   useEffect(() => {
-    if (!isScrubbing.get()) progress.set(value);
-  }, [value, progress, isScrubbing]);
+    if (!liveValue && !isScrubbing.get()) progress.set(value);
+  }, [value, liveValue, progress, isScrubbing]);
+
+  useAnimatedReaction(
+    () => liveValue?.get(),
+    (currentValue) => {
+      if (currentValue !== undefined && !isScrubbing.get()) progress.set(currentValue);
+    },
+  );
 
   const roundToRange = (rawValue: number) => clampToRange(Math.round(rawValue), range);
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -22,7 +22,7 @@ interface PendingToast {
 
 const VISIBILITY_MS = 5000;
 
-// Stores report problems while they load, before the host mounts, so a toast waits here.
+// A toast waits here until the host has mounted and the app is in the foreground.
 const usePendingToast = create<PendingToast | null>(() => null);
 
 export const toastNotifier: Notifier = {
@@ -60,15 +60,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const { screenReader } = useServices();
+  const { appLifecycle, screenReader } = useServices();
+  const isInForeground = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.isInForeground);
   const pendingToast = usePendingToast();
 
   useEffect(() => {
-    if (!pendingToast) return;
+    if (!pendingToast || !isInForeground) return;
     Toast.show({ type: pendingToast.type, text1: pendingToast.message });
     screenReader.announce(pendingToast.message);
     usePendingToast.setState(null, true);
-  }, [pendingToast, screenReader]);
+  }, [pendingToast, isInForeground, screenReader]);
 
   return (
     <Toast

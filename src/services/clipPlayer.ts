@@ -3,6 +3,8 @@ export interface PlaybackListener {
   onProgress(positionMs: number): void;
   /** Called at the end of the clip, unless it loops. */
   onFinish(): void;
+  /** Called when the system pauses playback, as iOS does when headphones are unplugged. */
+  onPause?(): void;
   onError(error: Error): void;
 }
 
