@@ -10,11 +10,14 @@ export interface PlayerState {
   clip: Clip | null;
   isPlaying: boolean;
   positionMs: number;
+  /** The position under the user's finger. Playback moves there only on `seekTo`. */
+  scrubPositionMs: number | null;
   /** Opens a listed clip, paused at its start. */
   openClip: (id: string) => Promise<void>;
   closeClip: () => Promise<void>;
   playClip: () => Promise<void>;
   pauseClip: () => Promise<void>;
+  scrubTo: (positionMs: number) => void;
   seekTo: (positionMs: number) => Promise<void>;
   seekBy: (offsetMs: number) => Promise<void>;
 }
@@ -23,6 +26,10 @@ type ClipLibrary = ReadonlyStore<{
   clips: Clip[];
   markFilesMissing: (fileNames: string[]) => void;
 }>;
+
+export function selectShownPositionMs({ scrubPositionMs, positionMs }: PlayerState): number {
+  return scrubPositionMs ?? positionMs;
+}
 
 export async function createPlayerStore(context: StoreContext, clipLibrary: ClipLibrary) {
   const { audio, notifier } = context;
@@ -40,7 +47,7 @@ export async function createPlayerStore(context: StoreContext, clipLibrary: Clip
   const store = createStore<PlayerState>((set, get) => {
     function selectClip(clip: Clip | null): Promise<void> {
       const release = get().pauseClip();
-      set({ clip, positionMs: 0 });
+      set({ clip, positionMs: 0, scrubPositionMs: null });
       return release;
     }
 
@@ -52,6 +59,7 @@ export async function createPlayerStore(context: StoreContext, clipLibrary: Clip
       clip: null,
       isPlaying: false,
       positionMs: 0,
+      scrubPositionMs: null,
 
       openClip: (id) => selectClip(findClip(id) ?? null),
       closeClip: () => selectClip(null),
@@ -76,8 +84,11 @@ export async function createPlayerStore(context: StoreContext, clipLibrary: Clip
 
       pauseClip: () => audio.releaseActivity('player'),
 
+      scrubTo: (scrubPositionMs) => set({ scrubPositionMs }),
+
       async seekTo(positionMs) {
         setPosition(positionMs);
+        set({ scrubPositionMs: null });
         await playback?.seekTo(get().positionMs);
       },
 

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { QUALITY_LABELS } from '@/constants/audio';
 import { formatCount } from '../text';
 import { formatClockDuration } from '../time';
@@ -26,16 +27,19 @@ export function formatClipDuration(clip: Clip): string {
   return formatClockDuration(getDisplayedDurationSec(clip));
 }
 
-function formatClipDate(date: Date, today: Date): string {
-  const ageDays = differenceInCalendarDays(today, date);
+function formatClipDate(date: Date, todayMs: number): string {
+  const ageDays = differenceInCalendarDays(todayMs, date);
   if (ageDays === 0) return `Today ${format(date, 'HH:mm')}`;
   if (ageDays === 1) return 'Yesterday';
-  return format(date, date.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
+  return format(date, isSameYear(date, todayMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** "Today 18:31 · High · 2.3 MB". */
-export function formatClipDetails({ createdAt, quality, sizeBytes }: Clip, today: Date): string {
-  const date = formatClipDate(new Date(createdAt), today);
+export function formatClipDetails(
+  { createdAt, quality, sizeBytes }: Clip,
+  todayMs: number,
+): string {
+  const date = formatClipDate(new Date(createdAt), todayMs);
   return `${date} · ${QUALITY_LABELS[quality]} · ${formatFileSize(sizeBytes)}`;
 }
 

@@ -41,6 +41,9 @@ export function createPlaybackClient(
       void audio.releaseActivity('player');
       onPositionChange(0);
     },
+    onPause() {
+      if (!hasEnded) void audio.releaseActivity('player');
+    },
     onError(error) {
       logError(error);
       if (!hasEnded) void audio.releaseActivity('player', 'failure');

@@ -1,0 +1,26 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '@/constants/tokens';
+import { LevelMeter } from './LevelMeter';
+import { RecordButton } from './RecordButton';
+import { TakeReadout } from './TakeReadout';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const REGULAR_SIZES = { fontSize: 68, meterHeight: 72, buttonDiameter: 84, gap: SPACING.lg };
+const COMPACT_SIZES = { fontSize: 44, meterHeight: 36, buttonDiameter: 64, gap: SPACING.xs };
+
+export function RecordPanel({ isRecording }: { isRecording: boolean }) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { fontSize, meterHeight, buttonDiameter, gap } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+
+  return (
+    <View style={[styles.panel, { gap }]}>
+      <TakeReadout fontSize={fontSize} />
+      <LevelMeter height={meterHeight} isRecording={isRecording} />
+      <RecordButton diameter={buttonDiameter} isRecording={isRecording} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', paddingBottom: SPACING.sm },
+});
