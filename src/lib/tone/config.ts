@@ -19,6 +19,11 @@ export type Waveform = ToneConfig['waveform'];
 
 export const frequencyInputSchema = createNumberInputSchema(FREQUENCY_RANGE_HZ, 'Hz');
 
+/** Rounds to the two decimals that are displayed. */
+export function roundFrequency(hz: number): number {
+  return Math.round(hz * 100) / 100;
+}
+
 export function getToneHz({ mode, midi, frequencyHz }: ToneConfig, a4Hz: number): number {
   return mode === 'note' ? convertMidiToHz(midi, a4Hz) : frequencyHz;
 }
