@@ -7,7 +7,7 @@ export const TIMER_MODE_LABELS: Record<TimerMode, string> = {
 };
 
 export const COUNTDOWN_RANGE_MINUTES = { min: 1, max: 180 };
-export const QUICK_DURATIONS_MINUTES = [5, 10, 15, 20, 25, 30, 45, 60];
+export const QUICK_DURATIONS_MINUTES = [5, 10, 20, 30, 45, 60];
 
 /** A shorter run is not saved, and is discarded without a confirmation. */
 export const MIN_SESSION_SEC = 10;

@@ -16,10 +16,9 @@ import {
 } from '@/lib/history/sessions';
 import type { StoreContext } from './context';
 
-/** Nothing is read at launch: each screen loads what it shows. `sessions` is the loaded pages. */
+/** `sessions` holds the pages loaded so far. The list and the count load when a screen asks. */
 export interface HistoryState extends SessionPage {
   listStatus: 'loading' | 'loaded' | 'failed';
-  /** All zero until `loadWeek` resolves. */
   week: WeekTotals;
   recentLabels: string[];
   sessionCount: number | null;
@@ -51,7 +50,7 @@ export async function createHistoryStore({ repository, tryOperation }: StoreCont
     return tryOperation(failureMessage, () => listMutex.runExclusive(operation));
   }
 
-  return createStore<HistoryState>((set, get) => {
+  const store = createStore<HistoryState>((set, get) => {
     async function loadNewestSessions(sessionCount: number): Promise<void> {
       const isLoaded = await tryListOperation(LOAD_FAILURE_MESSAGE, async () => {
         set({ ...(await queries.listPage(sessionCount)), listStatus: 'loaded' });
@@ -146,4 +145,8 @@ export async function createHistoryStore({ repository, tryOperation }: StoreCont
         }),
     };
   });
+
+  // Both reads are bounded index ranges, so launch time does not depend on the history's size.
+  await Promise.all([store.getState().loadWeek(), store.getState().loadRecentLabels()]);
+  return store;
 }

@@ -1,5 +1,11 @@
+import { format } from 'date-fns/format';
 import * as v from 'valibot';
-import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH, type TimerMode } from '@/constants/timer';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_NOTE_LENGTH,
+  TIMER_MODE_LABELS,
+  type TimerMode,
+} from '@/constants/timer';
 import { createTextInputSchema } from '../schemas';
 
 export interface PracticeSession {
@@ -31,3 +37,14 @@ export const sessionDraftSchema = v.object({ label: labelInputSchema, note: note
 
 /** The editable fields of a session, as typed. */
 export type SessionDraft = v.InferInput<typeof sessionDraftSchema>;
+
+export function getSessionTitle({ label }: PracticeSession): string {
+  return label ?? 'Practice';
+}
+
+/** "18:05 · Countdown · Completed". */
+export function formatSessionDetails({ startedAt, mode, completed }: PracticeSession): string {
+  const parts = [format(startedAt, 'HH:mm'), TIMER_MODE_LABELS[mode]];
+  if (mode === 'countdown') parts.push(completed ? 'Completed' : 'Ended early');
+  return parts.join(' · ');
+}

@@ -1,4 +1,6 @@
+import { formatPracticeDuration } from '../history/duration';
 import { formatClockDuration } from '../time';
+import type { TimerStatus } from './timerRun';
 
 export interface TimerReading {
   clockText: string;
@@ -14,4 +16,12 @@ export function getTimerReading(elapsedSec: number, plannedSec: number | null): 
   }
   const remainingSec = plannedSec - wholeSeconds;
   return { clockText: formatClockDuration(remainingSec), ringFraction: remainingSec / plannedSec };
+}
+
+/** The words under the clock. */
+export function formatTimerCaption(status: TimerStatus, plannedSec: number | null): string {
+  if (status === 'idle') return 'Ready';
+  if (status === 'paused') return 'Paused';
+  if (status === 'finished') return 'Not saved yet';
+  return plannedSec === null ? 'so far' : `left of ${formatPracticeDuration(plannedSec)}`;
 }

@@ -21,6 +21,8 @@ interface RunFields {
 export type TimerRun = RunFields &
   ({ state: 'running' | 'finished'; resumedAt: string } | { state: 'paused'; resumedAt: null });
 
+export type TimerStatus = TimerRun['state'] | 'idle';
+
 const CHECKPOINT_INTERVAL_SEC = 30;
 
 const formatTimestamp = (timeMs: number) => new Date(timeMs).toISOString();

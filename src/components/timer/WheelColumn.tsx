@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
+import { TimerPicker, type TimerPickerRef } from 'react-native-timer-picker';
+import { FONT_FAMILY, FONT_SIZE } from '@/constants/tokens';
+import { usePalette } from '@/hooks/usePalette';
+import { clampToRange, type NumberRange } from '@/lib/numbers';
+
+interface WheelColumnProps {
+  label: string;
+  unit: string;
+  value: number;
+  /** The column lists the integers from 0 to this one. */
+  lastItem: number;
+  /** The items that can be selected. The default is all of them. */
+  enabledRange?: NumberRange;
+  onChange: (value: number) => void;
+}
+
+export const WHEEL_ROW_HEIGHT = 48;
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Each column is a picker of its own, so that a screen reader can adjust it separately. */
+export function WheelColumn({
+  label,
+  unit,
+  value,
+  lastItem,
+  enabledRange,
+  onChange,
+}: WheelColumnProps) {
+  const palette = usePalette();
+  const range = enabledRange ?? { min: 0, max: lastItem };
+  const [initialValue] = useState(value);
+  const pickerRef = useRef<TimerPickerRef>(null);
+  const pickerValueRef = useRef(value);
+
+  // The picker is uncontrolled, so it is scrolled to each value that it did not report itself.
+  useEffect(() => {
+    if (value !== pickerValueRef.current) pickerRef.current?.setValue({ minutes: value });
+  }, [value]);
+
+  function handlePickerChange({ minutes: pickerValue }: { minutes: number }) {
+    pickerValueRef.current = pickerValue;
+    if (pickerValue !== value) onChange(pickerValue);
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    onChange(clampToRange(value + (nativeEvent.actionName === 'increment' ? 1 : -1), range));
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={range.min}
+      aria-valuemax={range.max}
+      aria-valuenow={value}
+      aria-valuetext={`${value} ${unit}`}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={styles.column}
+    >
+      <TimerPicker
+        ref={pickerRef}
+        // Inside a sheet on Android, only the gesture handler's list receives drags.
+        FlatList={FlatList}
+        hideHours
+        hideSeconds
+        disableInfiniteScroll
+        repeatMinuteNumbersNTimes={1}
+        padMinutesWithZero={false}
+        initialValue={{ minutes: initialValue }}
+        maximumMinutes={lastItem}
+        minuteLimit={range}
+        minuteLabel={unit}
+        onDurationChange={handlePickerChange}
+        pickerContainerProps={{ 'aria-hidden': true }}
+        styles={{
+          backgroundColor: 'transparent',
+          text: { fontFamily: FONT_FAMILY.regular, color: palette.muted },
+          pickerItemContainer: { height: WHEEL_ROW_HEIGHT },
+          pickerItem: { fontSize: FONT_SIZE.heading, fontVariant: ['tabular-nums'] },
+          selectedPickerItem: { fontFamily: FONT_FAMILY.semibold, color: palette.text },
+          pickerLabel: { fontSize: FONT_SIZE.body, fontWeight: 'normal' },
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});
