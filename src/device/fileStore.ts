@@ -14,13 +14,15 @@ function listFiles(directory: Directory): File[] {
   return directory.list().filter((entry) => entry instanceof File);
 }
 
-const toFilePath = (uri: string) => decodeURIComponent(uri.replace('file://', ''));
+const toFilePath = ({ uri }: Directory) => decodeURIComponent(uri.replace('file://', ''));
 
 export const fileStore: FileStore = {
   getClipUri: (fileName) => new File(getClipDirectory(), fileName).uri,
 
   async listClipFileNames() {
-    return listFiles(getClipDirectory()).map((file) => file.name);
+    const directory = getClipDirectory();
+    if (directory.exists) await excludeFromBackup(toFilePath(directory));
+    return listFiles(directory).map((file) => file.name);
   },
 
   async listCacheUris() {
@@ -36,7 +38,7 @@ export const fileStore: FileStore = {
   async moveToClipDirectory(sourceUri, fileName) {
     const directory = getClipDirectory();
     directory.create({ intermediates: true, idempotent: true });
-    await excludeFromBackup(toFilePath(directory.uri));
+    await excludeFromBackup(toFilePath(directory));
     await new File(sourceUri).move(new File(directory, fileName));
   },
 
