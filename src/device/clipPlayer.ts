@@ -5,7 +5,9 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 import { Platform } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
 import type { ClipPlayer, PlaybackHandle, PlaybackListener } from '@/services/clipPlayer';
+import { withErrorLogging } from './errorLog';
 
 const LOAD_TIMEOUT_MS = 5000;
 // Without `keepAudioSessionActive`, a pause deactivates the iOS session under the metronome.
@@ -40,11 +42,18 @@ function releasePlayer(player: AudioPlayer): void {
 }
 
 function createPlaybackHandle(player: AudioPlayer, listener: PlaybackListener): PlaybackHandle {
-  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+  const statusSubscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.error) listener.onError(new Error(status.error));
     else if (status.didJustFinish) listener.onFinish();
     else if (status.playing) listener.onProgress(status.currentTime * 1000);
   });
+  // On iOS expo-audio pauses when headphones are unplugged, and has no event of its own for that.
+  const routeSubscription = AudioManager.addSystemEventListener(
+    'routeChange',
+    withErrorLogging(({ reason }) => {
+      if (reason === 'OldDeviceUnavailable') listener.onPause?.();
+    }),
+  );
 
   return {
     play: () => player.play(),
@@ -55,7 +64,8 @@ function createPlaybackHandle(player: AudioPlayer, listener: PlaybackListener): 
     },
     getPositionMs: () => player.currentTime * 1000,
     release() {
-      subscription.remove();
+      statusSubscription.remove();
+      routeSubscription.remove();
       releasePlayer(player);
     },
   };

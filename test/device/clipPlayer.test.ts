@@ -61,6 +61,13 @@ describe('playback', () => {
     expect(phone.unreleasedObjects.size).toBe(0);
   });
 
+  testOnIos('unplugging the headphones is reported as a pause', async () => {
+    const { handle, listener } = await loadClip();
+    handle.play();
+    phone.events.emit('routeChange', { reason: 'OldDeviceUnavailable' });
+    expect(listener.onPause).toHaveBeenCalledTimes(1);
+  });
+
   testOnIos('release leaves the session active for the metronome', async () => {
     const { handle, services } = await loadClip();
     await services.audioSession.activate('play');
