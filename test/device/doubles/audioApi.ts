@@ -1,6 +1,6 @@
 // A double of react-native-audio-api.
 import type { SessionOptions } from 'react-native-audio-api';
-import { consumeFailure, IS_IOS, phone, subscribeToPhone, waitForNativeThread } from './phone';
+import { IS_IOS, phone, subscribeToPhone, waitForNativeThread } from './phone';
 
 export { AudioContext } from './audioContext';
 
