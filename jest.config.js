@@ -37,7 +37,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: ['/node_modules/(?!fourier-transform)'],
+      transformIgnorePatterns: ['/node_modules/(?!fourier-transform|pitchy)'],
     },
     {
       ...reactNativeConfig,

@@ -65,7 +65,10 @@ export function createActivityRunner(options: ActivityRunnerOptions) {
       await sessionController.applyConfig(config);
     } catch (error) {
       logError(error);
-      requests.forEach(options.onStartFailure);
+      // A started countdown is silent, so it can wait for the next attempt.
+      requests
+        .filter((request) => request.activity !== 'countdown' || !startedRequests.has(request))
+        .forEach(options.onStartFailure);
       return;
     }
 

@@ -40,7 +40,7 @@ export function ToolsScreen({ navigation }: NativeStackScreenProps<ToolsStackPar
           />
           <ToolTile
             title="Frequency Table"
-            description={`C0 to B8 at ${a4Hz} Hz`}
+            description={`C0 to B8 at ${a4Hz}\u00A0Hz`}
             icon={Table2}
             onPress={() => navigation.navigate('FrequencyTable')}
           />

@@ -66,6 +66,6 @@ export function Needle({ scale }: { scale: number }) {
 }
 
 const styles = StyleSheet.create({
-  arm: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'center', transformOrigin: 'bottom' },
+  arm: { position: 'absolute', height: '100%', alignSelf: 'center', transformOrigin: 'bottom' },
   tip: { borderRadius: RADIUS.pill },
 });

@@ -68,7 +68,7 @@ export function ReadoutCard({ hasTrace }: { hasTrace: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   compactCard: { paddingVertical: SPACING.sm },
   readouts: { flexDirection: 'row' },
   readout: { flex: 1, alignItems: 'center' },

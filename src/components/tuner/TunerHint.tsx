@@ -32,7 +32,7 @@ function selectHint(state: TunerState): Hint {
   if (areAllStringsTuned(tuning, config)) return { text: 'All strings in tune', color: 'inTune' };
   if (tuning.lock) return { text: 'Locked to this string. Tap it again for automatic.' };
   if (tuning.lastTargetMidi !== null && isUnison(tuning.lastTargetMidi, config.stringMidis)) {
-    return { text: 'These strings share a note. Lock each one to tick it.' };
+    return { text: 'Same note twice. Lock each string to tick it.' };
   }
   return { text: 'Tap a string to lock it' };
 }

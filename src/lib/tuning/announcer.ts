@@ -42,12 +42,15 @@ export function createAnnouncer() {
     elapsedSec: number,
     config: TunerConfig,
   ): string | null {
+    sinceAnnouncementSec += elapsedSec;
     const { reading } = state;
+    // During a dropout the state repeats its last reading, which must not count as settling.
+    if (reading === previousReading) return null;
+
     const continuesNote = reading !== null && reading.noteDurationSec > 0;
     const isUnchanged = continuesNote && reading.status === previousReading?.status;
     previousReading = reading;
     settledDurationSec = isUnchanged ? settledDurationSec + elapsedSec : 0;
-    sinceAnnouncementSec += elapsedSec;
     // A new pluck gets an answer even if it is the same one. A held note does not repeat it.
     if (!continuesNote) lastMessage = null;
 
