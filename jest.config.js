@@ -1,5 +1,3 @@
-const expoPreset = require('jest-expo/jest-preset');
-
 // A zone with daylight saving, so that date tests cover both offset changes on every machine.
 process.env.TZ = 'Europe/Berlin';
 
@@ -12,8 +10,6 @@ const sharedConfig = {
   },
 };
 
-const babelTransform = expoPreset.transform['\\.[jt]sx?$'];
-
 const reactNativeConfig = {
   ...sharedConfig,
   resolver: 'react-native-worklets/jest/resolver',
@@ -21,7 +17,7 @@ const reactNativeConfig = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/support/setupReactNative.ts',
   ],
-  transform: { '\\.mjs$': babelTransform },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!@?react-nati|@react-nav|@?expo|lucide|pressto|@shopify|@gorhom|standard-navigation|fourier-transform)',
     '/@react-native/babel-preset/',
@@ -36,7 +32,6 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns: ['/node_modules/(?!fourier-transform|pitchy)'],
     },
     {

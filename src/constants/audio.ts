@@ -12,3 +12,8 @@ export const RECORDING_FORMATS = {
 } as const;
 
 export const QUALITY_LABELS = { standard: 'Standard', high: 'High' };
+
+export const QUALITY_OPTIONS = (['standard', 'high'] as const).map((value) => ({
+  value,
+  label: QUALITY_LABELS[value],
+}));

@@ -48,9 +48,10 @@ test('recovers from a rendering error with Retry', async () => {
 test('reuses the running stores when Android mounts the root again', async () => {
   const { services } = (await createFakePhone({ platform: 'android' })).startProcess();
   const openSpy = jest.spyOn(services, 'openDatabase');
-  render(<App key="first activity" services={services} />);
+  render(<App services={services} />);
   await waitForUi();
-  screen.rerender(<App key="second activity" services={services} />);
+  screen.unmount();
+  render(<App services={services} />);
   await waitForUi();
   expect(openSpy).toHaveBeenCalledTimes(1);
 });

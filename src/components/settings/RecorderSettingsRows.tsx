@@ -5,13 +5,8 @@ import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { OptionRow } from '@/components/OptionRow';
 import { SegmentPicker } from '@/components/SegmentPicker';
-import { QUALITY_LABELS, RECORDING_FORMATS } from '@/constants/audio';
+import { QUALITY_OPTIONS, RECORDING_FORMATS } from '@/constants/audio';
 import { useStores, useStoreValue } from '@/hooks/useStores';
-
-const QUALITY_OPTIONS = (['standard', 'high'] as const).map((value) => ({
-  value,
-  label: QUALITY_LABELS[value],
-}));
 
 export function QualityRow() {
   const quality = useStoreValue('settings', (settings) => settings.recordQuality);
