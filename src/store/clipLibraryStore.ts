@@ -83,6 +83,8 @@ export async function createClipLibraryStore(context: StoreContext) {
       if (keptCount > 0) {
         notifier.showError(`Couldn’t delete ${formatCount(keptCount, 'clip')}. Try again.`);
       }
+      // An empty list cannot be scrolled to load the clips that remain.
+      if (get().clips.length === 0) await get().loadNextPage();
       return hasCompleted && keptCount === 0;
     }
 

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 342,
   },
-  activeLoop: { borderWidth: 1.5 },
+  activeLoop: { borderWidth: 2 },
   skipButton: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -16,10 +16,13 @@ import { useTextScale } from '@/hooks/useTextScale';
 import type { Clip } from '@/lib/recorder/clips';
 import { formatClipDetails, formatClipDuration } from '@/lib/recorder/clipText';
 
-/** Hidden at large text sizes, where the text needs the width. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 370;
+
+/** Hidden on a narrow screen and at large text sizes, where the text needs the width. */
 function ClipIcon({ icon, color }: { icon: LucideIcon; color: ColorToken }) {
   const palette = usePalette();
-  if (useTextScale() > MAX_FIXED_TEXT_SCALE) return null;
+  const scaledWindowWidth = useWindowDimensions().width / useTextScale();
+  if (scaledWindowWidth < MIN_WINDOW_WIDTH_FOR_ICON) return null;
   return (
     <View style={[styles.iconCircle, { backgroundColor: palette.well }]}>
       <Icon icon={icon} size={20} color={color} />

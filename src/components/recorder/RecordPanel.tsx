@@ -1,15 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';
 import { TakeReadout } from './TakeReadout';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-const REGULAR_SIZES = { fontSize: 68, meterHeight: 72, buttonDiameter: 84, gap: SPACING.lg };
-const COMPACT_SIZES = { fontSize: 44, meterHeight: 36, buttonDiameter: 64, gap: SPACING.xs };
+interface RecordPanelProps {
+  isRecording: boolean;
+  isCompact: boolean;
+}
 
-export function RecordPanel({ isRecording }: { isRecording: boolean }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+const REGULAR_SIZES = { fontSize: 68, meterHeight: 72, buttonDiameter: 84, gap: SPACING.lg };
+const COMPACT_SIZES = { fontSize: 44, meterHeight: 36, buttonDiameter: 64, gap: SPACING.sm };
+
+export function RecordPanel({ isRecording, isCompact }: RecordPanelProps) {
   const { fontSize, meterHeight, buttonDiameter, gap } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
 
   return (
@@ -22,5 +25,5 @@ export function RecordPanel({ isRecording }: { isRecording: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', paddingBottom: SPACING.sm },
+  panel: { alignItems: 'center', paddingBottom: SPACING.xs },
 });

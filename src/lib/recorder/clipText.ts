@@ -6,6 +6,8 @@ import { formatCount } from '../text';
 import { formatClockDuration } from '../time';
 import type { Clip, ClipTotals } from './clips';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatDefaultClipName(createdAt: Date): string {
   return `Clip ${format(createdAt, 'yyyy-MM-dd HH:mm')}`;
 }
@@ -13,21 +15,22 @@ export function formatDefaultClipName(createdAt: Date): string {
 /** "40 KB", "2.3 MB" or "1.2 GB", in the decimal units that phones use for storage. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1e3);
-  if (kilobytes < 1e3) return `${kilobytes} KB`;
+  if (kilobytes < 1e3) return `${kilobytes}${NO_BREAK_SPACE}KB`;
   const megabytes = (sizeBytes / 1e6).toFixed(1);
-  return Number(megabytes) < 1e3 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
+  if (Number(megabytes) < 1e3) return `${megabytes}${NO_BREAK_SPACE}MB`;
+  return `${(sizeBytes / 1e9).toFixed(1)}${NO_BREAK_SPACE}GB`;
 }
 
 /** Whole seconds, as the recorder counted them. A clip never reads as 0:00 long. */
-export function getDisplayedDurationSec({ durationMs }: Clip): number {
+export function getDisplayedDurationSec({ durationMs }: Pick<Clip, 'durationMs'>): number {
   return Math.max(1, Math.floor(durationMs / 1000));
 }
 
-export function formatClipDuration(clip: Clip): string {
+export function formatClipDuration(clip: Pick<Clip, 'durationMs'>): string {
   return formatClockDuration(getDisplayedDurationSec(clip));
 }
 
-function formatClipDate(date: Date, todayMs: number): string {
+export function formatClipDate(date: Date, todayMs: number): string {
   const ageDays = differenceInCalendarDays(todayMs, date);
   if (ageDays === 0) return `Today ${format(date, 'HH:mm')}`;
   if (ageDays === 1) return 'Yesterday';

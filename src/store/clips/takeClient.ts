@@ -26,7 +26,7 @@ const SAVED_MESSAGES: Partial<Record<StopCause, string>> = {
 };
 const START_FAILED_MESSAGE = 'Couldn’t start recording. Another app may be using the microphone.';
 const STOP_FAILED_MESSAGE = 'Couldn’t finish the recording.';
-const EMPTY_TAKE_MESSAGE = 'That recording was too short to save.';
+const EMPTY_TAKE_MESSAGE = 'Nothing was recorded, so no clip was saved.';
 const SAVE_FAILED_MESSAGE =
   'Couldn’t add the clip to your list. It is safe, and will appear when you restart Pegbox.';
 
