@@ -2,7 +2,7 @@ import type { Services } from '@/services';
 import type { AudioCoordinator } from './audioCoordinator';
 import { playOneShotSound } from './oneShotSound';
 
-const DURATION_SEC = 2.4;
+const DURATION_SEC = 2.6;
 const STRIKE_INTERVAL_SEC = 0.2;
 /** A rising triad (G5, C6, E6), in the range in which a phone's speaker is loudest. */
 const STRIKE_FREQUENCIES_HZ = [783.99, 1046.5, 1318.51];

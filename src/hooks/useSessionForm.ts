@@ -6,7 +6,7 @@ import {
   type SessionDraft,
 } from '@/lib/history/sessions';
 import { getValidationError } from '@/lib/schemas';
-import { requestConfirmation } from '@/modals/ConfirmDialog';
+import { requestDiscardConfirmation } from '@/modals/ConfirmDialog';
 import { useStoreValue } from './useStores';
 
 /** The state of a sheet that edits the text of `session`. */
@@ -41,15 +41,7 @@ export function useSessionForm(session: PracticeSession, onClose: () => void) {
   }
 
   async function cancelForm() {
-    const canClose =
-      !hasUnsavedChanges ||
-      (await requestConfirmation({
-        title: 'Discard what you typed?',
-        message: 'The session stays as it was.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      }));
-    if (canClose) closeForm();
+    if (!hasUnsavedChanges || (await requestDiscardConfirmation())) closeForm();
   }
 
   return { hasUnsavedChanges, isValid, getFieldProps, submitForm, cancelForm, closeForm };

@@ -7,7 +7,7 @@ import { useSessionForm } from '@/hooks/useSessionForm';
 import { useStoreValue } from '@/hooks/useStores';
 import { formatDayName } from '@/lib/history/days';
 import { formatPracticeDuration } from '@/lib/history/duration';
-import { formatSessionDetails, type PracticeSession } from '@/lib/history/sessions';
+import { formatStartTime, type PracticeSession } from '@/lib/history/sessions';
 import { Sheet } from './Sheet';
 
 interface EditSessionSheetProps {
@@ -21,6 +21,11 @@ interface EditSessionSheetProps {
 export function EditSessionSheet({ isOpen, session, onDelete, onClose }: EditSessionSheetProps) {
   const todayStartsAt = useStoreValue('history', ({ week }) => week.today.startsAt);
   const form = useSessionForm(session, onClose);
+  const details = [
+    formatDayName(session.startedAt, todayStartsAt),
+    formatStartTime(session),
+    formatPracticeDuration(session.actualSec),
+  ];
 
   async function deleteSession() {
     if (await onDelete(session)) form.closeForm();
@@ -33,15 +38,9 @@ export function EditSessionSheet({ isOpen, session, onDelete, onClose }: EditSes
       hasUnsavedChanges={form.hasUnsavedChanges}
       onClose={form.cancelForm}
     >
-      <View style={styles.details}>
-        <AppText weight="medium">
-          {formatDayName(session.startedAt, todayStartsAt)} ·{' '}
-          {formatPracticeDuration(session.actualSec)}
-        </AppText>
-        <AppText size="caption" color="muted">
-          {formatSessionDetails(session)}
-        </AppText>
-      </View>
+      <AppText size="caption" color="muted">
+        {details.join(' · ')}
+      </AppText>
       <TextField label="Label" returnKeyType="done" {...form.getFieldProps('label')} />
       <TextField label="Note" multiline {...form.getFieldProps('note')} />
       <View style={styles.buttons}>
@@ -63,7 +62,6 @@ export function EditSessionSheet({ isOpen, session, onDelete, onClose }: EditSes
 }
 
 const styles = StyleSheet.create({
-  details: { gap: 2 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   deleteButton: { flex: 2 },
   saveButton: { flex: 3 },

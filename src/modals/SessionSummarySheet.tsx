@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Divider, OptionRow } from '@/components/OptionRow';
 import { TextField } from '@/components/TextField';
-import { SPACING } from '@/constants/tokens';
+import { type ColorToken, MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/tokens';
 import { useSessionForm } from '@/hooks/useSessionForm';
 import { useWeekTotals } from '@/hooks/useWeekTotals';
 import { formatPracticeDuration } from '@/lib/history/duration';
@@ -14,6 +13,25 @@ interface SessionSummarySheetProps {
   isOpen: boolean;
   session: PracticeSession;
   onClose: () => void;
+}
+
+interface LabeledDurationProps {
+  label: string;
+  durationSec: number;
+  color: ColorToken;
+}
+
+function LabeledDuration({ label, durationSec, color }: LabeledDurationProps) {
+  return (
+    <View accessible style={styles.total}>
+      <AppText size="caption" weight="medium" color="muted" numberOfLines={1}>
+        {label}
+      </AppText>
+      <AppText size={32} weight="semibold" color={color} maxScale={MAX_FIXED_TEXT_SCALE}>
+        {formatPracticeDuration(durationSec)}
+      </AppText>
+    </View>
+  );
 }
 
 export function SessionSummarySheet({ isOpen, session, onClose }: SessionSummarySheetProps) {
@@ -28,28 +46,22 @@ export function SessionSummarySheet({ isOpen, session, onClose }: SessionSummary
       hasUnsavedChanges={form.hasUnsavedChanges}
       onClose={form.cancelForm}
     >
-      <View style={styles.reading}>
-        <AppText size={48} weight="semibold" color="accentInk" maxScale={1} isCentered>
-          {formatPracticeDuration(session.actualSec)}
-        </AppText>
-        <AppText color="muted" isCentered>
-          {getSessionTitle(session)}
-          {session.completed && ' · Completed'}
-        </AppText>
+      <View style={styles.totals}>
+        <LabeledDuration
+          label={getSessionTitle(session)}
+          durationSec={session.actualSec}
+          color="accentInk"
+        />
+        <LabeledDuration label="Today’s total" durationSec={today.totalSec} color="text" />
       </View>
-      <View>
-        <Divider />
-        <OptionRow
-          label="Today’s total"
-          description={isFromEarlierDay ? 'This session counts on the day it began.' : undefined}
-        >
-          <AppText weight="semibold">{formatPracticeDuration(today.totalSec)}</AppText>
-        </OptionRow>
-        <Divider />
-      </View>
+      {isFromEarlierDay && (
+        <AppText size="caption" color="muted">
+          This session counts toward the day on which it began.
+        </AppText>
+      )}
       <TextField
         label="Note"
-        placeholder="What went well? What needs work?"
+        placeholder="How did it go?"
         multiline
         {...form.getFieldProps('note')}
       />
@@ -63,5 +75,6 @@ export function SessionSummarySheet({ isOpen, session, onClose }: SessionSummary
 }
 
 const styles = StyleSheet.create({
-  reading: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginBottom: SPACING.xs },
+  total: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

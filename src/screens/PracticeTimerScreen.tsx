@@ -37,6 +37,7 @@ export function PracticeTimerScreen() {
           label="Timer mode"
           options={MODE_OPTIONS}
           value={selectedMode}
+          isDisabled={status !== 'idle'}
           onChange={(mode) => updateOptions({ mode })}
         />
         <TimerDial status={status} />
@@ -62,6 +63,6 @@ export function PracticeTimerScreen() {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.md, paddingBottom: SPACING.md },
-  // The minimum keeps the label field in view when the keyboard is open.
-  options: { flexGrow: 0, minHeight: 70, borderRadius: RADIUS.card },
+  // The options shrink before the dial does, down to the height of the label field.
+  options: { flexGrow: 0, flexShrink: 100, minHeight: 70, borderRadius: RADIUS.card },
 });

@@ -54,7 +54,7 @@ export function SessionHistoryScreen({
       {listStatus === 'loaded' && !hasSessions && (
         <EmptyState
           icon={RotateCcwClock}
-          title="No sessions yet — start the timer."
+          title={'No sessions yet —\nstart the timer.'}
           action={{ label: 'Open the timer', onPress: () => navigation.navigate('PracticeTimer') }}
         />
       )}

@@ -157,7 +157,7 @@ export async function createTimerStore(context: StoreContext, history: History) 
 
   preferences.subscribe((options) => store.setState({ options }));
   // This precedes the effects, so that a countdown that ended while the app was closed is silent.
-  await applyTransition();
+  await (storedRun?.state === 'finished' ? store.getState().finishTimer() : applyTransition());
   bindTimerEffects(context, store, {
     refreshRun: () => applyTransition(),
     checkpointRun: () => applyTransition(saveCheckpoint),

@@ -1,5 +1,5 @@
 import Tag from 'lucide-react-native/icons/tag';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/TextField';
@@ -22,14 +22,22 @@ export function LabelCard({ error }: { error?: string }) {
       <TextField
         label="Label"
         icon={Tag}
-        placeholder="Label (optional)"
+        placeholder="Add a label"
         returnKeyType="done"
         value={labelText}
         error={error}
         onChangeText={setLabelText}
       />
       {recentLabels.length > 0 && (
-        <View role="radiogroup" aria-label="Recent labels" style={styles.chips}>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Recent labels"
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+          style={styles.chipScroller}
+        >
           {recentLabels.map((label) => (
             <Chip
               key={label}
@@ -39,7 +47,7 @@ export function LabelCard({ error }: { error?: string }) {
               style={styles.chip}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
     </Card>
   );
@@ -47,12 +55,8 @@ export function LabelCard({ error }: { error?: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  // A chip's touch area is taller than its pill, which the negative margin offsets.
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginBottom: -SPACING.xs,
-  },
-  chip: { maxWidth: '48%' },
+  // The chips scroll to the card's edges, and their touch areas extend into its padding.
+  chipScroller: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.xs },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  chip: { maxWidth: 200 },
 });

@@ -21,7 +21,7 @@ export function TimerControls({ status, isLabelValid }: TimerControlsProps) {
   const { timer } = useStores();
   const { startTimer, pauseTimer, resumeTimer, finishTimer, discardTimer } = timer.getState();
   const [shortenSheet, setShortenSheet] = useState({ isOpen: false, elapsedSec: 0 });
-  // With enlarged text, three buttons fit a narrow screen only without the icon.
+  // With enlarged text, three buttons fit a narrow screen only at equal widths and without an icon.
   const hasLargeText = useTextScale() > 1;
 
   const getElapsedSec = () => timer.getState().run?.elapsedSec ?? 0;
@@ -65,22 +65,21 @@ export function TimerControls({ status, isLabelValid }: TimerControlsProps) {
   return (
     <View style={styles.row}>
       {status !== 'idle' && (
-        <Button
-          label="Discard"
-          variant="danger"
-          onPress={handleDiscard}
-          style={styles.sideButton}
-        />
+        <Button label="Discard" variant="danger" onPress={handleDiscard} style={styles.button} />
       )}
       {/* One element in every state, so that it keeps a screen reader's focus. */}
-      <Button {...mainButtons[status]} isIconFilled style={styles.mainButton} />
+      <Button
+        {...mainButtons[status]}
+        isIconFilled
+        style={[styles.button, !hasLargeText && styles.wideButton]}
+      />
       {(status === 'running' || status === 'paused') && (
         <Button
           label="Finish"
           variant="secondary"
           isDisabled={!isLabelValid}
           onPress={handleFinish}
-          style={styles.sideButton}
+          style={styles.button}
         />
       )}
       <ShortenSessionSheet {...shortenSheet} onSave={saveLongSession} onClose={closeShortenSheet} />
@@ -90,6 +89,6 @@ export function TimerControls({ status, isLabelValid }: TimerControlsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  mainButton: { flex: 1, paddingHorizontal: SPACING.xs },
-  sideButton: { width: '28%', paddingHorizontal: 0 },
+  button: { flex: 1, paddingHorizontal: 0 },
+  wideButton: { flex: 1.4 },
 });

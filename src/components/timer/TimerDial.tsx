@@ -5,14 +5,14 @@ import { AppText } from '@/components/AppText';
 import { MAX_FIXED_TEXT_SCALE, MIN_TOUCH_SIZE } from '@/constants/tokens';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useStores, useStoreValue } from '@/hooks/useStores';
+import { clampToRange } from '@/lib/numbers';
 import { formatTimerCaption, getTimerReading } from '@/lib/timer/reading';
 import { getPlannedSec, type TimerStatus } from '@/lib/timer/timerRun';
 import { DurationChip } from './DurationChip';
 import { ProgressRing } from './ProgressRing';
 
-const MAX_DIAMETER = 300;
-/** With less height than this, as when the keyboard is open, only the text is shown. */
-const MIN_DIAMETER = 170;
+/** With less height than the minimum, as when the keyboard is open, only the text is shown. */
+const DIAMETER_RANGE = { min: 170, max: 300 };
 const LONGEST_MINUTES_CLOCK = '59:59';
 
 const subscribeToNothing = () => () => {};
@@ -33,8 +33,8 @@ export function TimerDial({ status }: { status: TimerStatus }) {
   );
   const { clockText, ringFraction } = getTimerReading(useElapsedSec(), plannedSec);
 
-  const hasRing = height >= MIN_DIAMETER;
-  const diameter = hasRing ? Math.min(width, height, MAX_DIAMETER) : MIN_DIAMETER;
+  const hasRing = height >= DIAMETER_RANGE.min;
+  const diameter = clampToRange(Math.min(width, height), DIAMETER_RANGE);
   const hasHours = clockText.length > LONGEST_MINUTES_CLOCK.length;
   const fontSize = Math.round(diameter * (hasHours ? 0.19 : 0.25));
 
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 210,
+    flexBasis: 180,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

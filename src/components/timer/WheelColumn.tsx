@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, type FlatListProps, StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { TimerPicker, type TimerPickerRef } from 'react-native-timer-picker';
 import { FONT_FAMILY, FONT_SIZE } from '@/constants/tokens';
@@ -20,6 +20,14 @@ interface WheelColumnProps {
 export const WHEEL_ROW_HEIGHT = 48;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** In heights of the wheel. It covers all 60 rows, so that a jump never shows blank ones. */
+const RENDER_WINDOW_SIZE = 43;
+
+/** The gesture handler's list, because the sheet's gestures intercept drags on the standard one. */
+function WheelList(props: FlatListProps<string>) {
+  return <FlatList {...props} windowSize={RENDER_WINDOW_SIZE} />;
+}
 
 /** Each column is a picker of its own, so that a screen reader can adjust it separately. */
 export function WheelColumn({
@@ -65,8 +73,7 @@ export function WheelColumn({
     >
       <TimerPicker
         ref={pickerRef}
-        // Inside a sheet on Android, only the gesture handler's list receives drags.
-        FlatList={FlatList}
+        FlatList={WheelList}
         hideHours
         hideSeconds
         disableInfiniteScroll

@@ -42,9 +42,14 @@ export function getSessionTitle({ label }: PracticeSession): string {
   return label ?? 'Practice';
 }
 
+export function formatStartTime({ startedAt }: PracticeSession): string {
+  return format(startedAt, 'HH:mm');
+}
+
 /** "18:05 · Countdown · Completed". */
-export function formatSessionDetails({ startedAt, mode, completed }: PracticeSession): string {
-  const parts = [format(startedAt, 'HH:mm'), TIMER_MODE_LABELS[mode]];
+export function formatSessionDetails(session: PracticeSession): string {
+  const { mode, completed } = session;
+  const parts = [formatStartTime(session), TIMER_MODE_LABELS[mode]];
   if (mode === 'countdown') parts.push(completed ? 'Completed' : 'Ended early');
   return parts.join(' · ');
 }
