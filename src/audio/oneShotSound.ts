@@ -7,6 +7,8 @@ const START_DELAY_SEC = 0.02;
 const FADE_OUT_SEC = 0.02;
 // Output latency and room reverberation keep a sound audible after its last sample.
 const TAIL_SEC = 0.25;
+// Leaves headroom for the clicks, because the phone rescales any block whose sum exceeds 1.
+const GAIN_WITH_METRONOME = 0.5;
 
 interface OneShotSound {
   activity: 'referenceTone' | 'chime';
@@ -26,7 +28,11 @@ export function playOneShotSound(
   return audio.requestActivity(activity, {
     start() {
       const buffer = createMonoBuffer(context, renderSamples(context.sampleRate));
+      const gain = audio.getState().runningActivities.includes('metronome')
+        ? GAIN_WITH_METRONOME
+        : 1;
       const envelope = context.createGain();
+      envelope.gain.value = gain;
       envelope.connect(context.destination);
       const startTimeSec = context.currentTime + START_DELAY_SEC;
       const source = scheduleBuffer(context, buffer, envelope, startTimeSec);
@@ -38,7 +44,7 @@ export function playOneShotSound(
       stopPlayback = () => {
         unsubscribe();
         const fadeStartSec = context.currentTime + START_DELAY_SEC;
-        envelope.gain.setValueAtTime(1, fadeStartSec);
+        envelope.gain.setValueAtTime(gain, fadeStartSec);
         envelope.gain.linearRampToValueAtTime(0, fadeStartSec + FADE_OUT_SEC);
         source.stop(fadeStartSec + FADE_OUT_SEC);
       };
