@@ -28,3 +28,8 @@ FlatList.prototype.componentDidMount = function (this: FlatList) {
     } as NativeSyntheticEvent<NativeScrollEvent>);
   });
 };
+
+// Chromium scrolls to a field that gains focus, which displaces a sheet while it slides in.
+HTMLInputElement.prototype.focus = function (options) {
+  HTMLElement.prototype.focus.call(this, { ...options, preventScroll: true });
+};
