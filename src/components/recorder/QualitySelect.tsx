@@ -1,12 +1,7 @@
 import { Pill } from '@/components/Chip';
 import { Select } from '@/components/Select';
-import { QUALITY_LABELS } from '@/constants/audio';
+import { QUALITY_LABELS, QUALITY_OPTIONS } from '@/constants/audio';
 import { useStores, useStoreValue } from '@/hooks/useStores';
-
-const QUALITY_OPTIONS = (['standard', 'high'] as const).map((value) => ({
-  value,
-  label: QUALITY_LABELS[value],
-}));
 
 /** Changes the same option as Settings. During a take it only shows that take's quality. */
 export function QualitySelect() {
