@@ -1,11 +1,6 @@
 // React Native behavior that the app relies on and react-native-web lacks.
-import {
-  BackHandler,
-  FlatList,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  TextInput,
-} from 'react-native';
+import { BackHandler, FlatList, TextInput } from 'react-native';
+import { addSnapScrolling } from './snapScrolling';
 
 // The bottom sheet's text input calls this on blur.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -13,20 +8,9 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove() {} });
 
-// The duration wheel needs `snapToOffsets` and `onMomentumScrollEnd`, which react-native-web ignores.
+// The duration wheel is a list that snaps to its rows.
 FlatList.prototype.componentDidMount = function (this: FlatList) {
-  if (!this.props.snapToOffsets) return;
-  const scroller: HTMLElement = this.getScrollableNode();
-
-  scroller.addEventListener('scrollend', () => {
-    const { snapToOffsets = [], onMomentumScrollEnd } = this.props;
-    const getDistance = (offset: number) => Math.abs(offset - scroller.scrollTop);
-    const [y] = snapToOffsets.toSorted((first, second) => getDistance(first) - getDistance(second));
-    if (getDistance(y) >= 1) scroller.scrollTop = y;
-    onMomentumScrollEnd?.({
-      nativeEvent: { contentOffset: { x: 0, y } },
-    } as NativeSyntheticEvent<NativeScrollEvent>);
-  });
+  if (this.props.snapToOffsets) addSnapScrolling(this);
 };
 
 // Chromium scrolls to a field that gains focus, which displaces a sheet while it slides in.
