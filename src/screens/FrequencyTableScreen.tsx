@@ -57,7 +57,6 @@ export function FrequencyTableScreen({
       />
       {notes.length === 0 ? (
         <EmptyState
-          icon={Search}
           title="No matching note"
           message={`Try a note such as ${formatNote(EXAMPLE_MIDI, naming)}, or a frequency such as ${a4Hz}.`}
         />
@@ -71,7 +70,7 @@ export function FrequencyTableScreen({
               data={notes}
               keyExtractor={String}
               initialScrollIndex={isSearching ? 0 : notes.indexOf(A4_MIDI) - ROW_COUNT_ABOVE_A4}
-              keyboardDismissMode="on-drag"
+              onScrollBeginDrag={() => Keyboard.dismiss()}
               keyboardShouldPersistTaps="handled"
               renderItem={({ item: midi, index }) => (
                 <ListRow isFirst={index === 0} isLast={index === notes.length - 1}>

@@ -58,7 +58,7 @@ export function MetronomeOptions() {
         />
       </OptionRow>
       <Divider />
-      <OptionRow label="Accent first beat">
+      <OptionRow label="Accent first beat" description="Tap a dot to accent or mute">
         <Toggle
           label="Accent first beat"
           value={config.accentFirst}

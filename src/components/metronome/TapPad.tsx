@@ -3,9 +3,10 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 import { AppText } from '@/components/AppText';
 import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
 import { useFlash } from '@/hooks/useFlash';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePalette } from '@/hooks/usePalette';
 import type { TapSequence } from '@/lib/metronome/tapTempo';
+import { clampToRange } from '@/lib/numbers';
 import { formatCount } from '@/lib/text';
 import { TAP_FLASH_MS, TapArea } from './TapArea';
 
@@ -15,10 +16,12 @@ interface TapPadProps {
 }
 
 const CIRCLE_OPACITY = 0.1;
+const DIAMETER_RANGE = { min: 140, max: 290 };
 
 export function TapPad({ sequence: { bpm, tapCount }, onTap }: TapPadProps) {
   const palette = usePalette();
-  const diameter = useIsShortScreen() ? 210 : 290;
+  const { width, height, onLayout } = useLayoutSize();
+  const diameter = clampToRange(Math.min(width, height), DIAMETER_RANGE);
   const pulseGrowth = useReducedMotion() ? 0 : 0.06;
   const { brightness, startFlash } = useFlash();
   const pulseStyle = useAnimatedStyle(() => ({
@@ -35,17 +38,25 @@ export function TapPad({ sequence: { bpm, tapCount }, onTap }: TapPadProps) {
 
   return (
     <TapArea label={`Tap on the beat, ${resultText}`} onTap={handleTap} style={styles.pad}>
-      <View style={[styles.reading, { width: diameter, height: diameter }]}>
-        <Animated.View
-          style={[styles.outerCircle, { backgroundColor: palette.accent }, pulseStyle]}
-        />
-        <View style={[styles.innerCircle, { backgroundColor: palette.accent }]} />
-        <AppText size={diameter * 0.34} weight="semibold" isTabular maxScale={1}>
-          {bpm ?? '–'}
-        </AppText>
-        <AppText isTabular maxScale={MAX_FIXED_TEXT_SCALE}>
-          BPM · {tapCountText}
-        </AppText>
+      <View onLayout={onLayout} style={styles.readingArea}>
+        <View style={[styles.reading, { width: diameter, height: diameter }]}>
+          <Animated.View
+            style={[styles.outerCircle, { backgroundColor: palette.accent }, pulseStyle]}
+          />
+          <View style={[styles.innerCircle, { backgroundColor: palette.accent }]} />
+          <AppText
+            size={diameter * 0.34}
+            weight="semibold"
+            color={bpm === null ? 'muted' : 'text'}
+            isTabular
+            maxScale={1}
+          >
+            {bpm ?? '–'}
+          </AppText>
+          <AppText isTabular maxScale={MAX_FIXED_TEXT_SCALE}>
+            BPM · {tapCountText}
+          </AppText>
+        </View>
       </View>
       <AppText color="muted" isCentered maxScale={MAX_FIXED_TEXT_SCALE}>
         Tap anywhere here on the beat
@@ -59,8 +70,15 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: SPACING.lg,
     marginTop: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    padding: SPACING.lg,
     borderRadius: RADIUS.card,
+  },
+  readingArea: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexShrink: 1,
+    height: DIAMETER_RANGE.max,
   },
   reading: { alignItems: 'center', justifyContent: 'center', paddingBottom: SPACING.md },
   outerCircle: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },

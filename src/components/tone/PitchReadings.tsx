@@ -11,6 +11,16 @@ import { useStoreValue } from '@/hooks/useStores';
 import { clampToRange } from '@/lib/numbers';
 import { formatFrequency, formatNearestNote } from '@/lib/tone/format';
 
+// Both readings have one height, so that the step buttons stay in place when the value changes.
+const READING_SIZES = {
+  regular: { height: 136, noteFontSize: 112, digitFontSize: 96 },
+  short: { height: 80, noteFontSize: 66, digitFontSize: 60 },
+};
+
+function useReadingSize() {
+  return READING_SIZES[useIsShortScreen() ? 'short' : 'regular'];
+}
+
 function Caption({ text }: { text: string }) {
   return (
     <AppText color="muted" isCentered isTabular maxScale={MAX_FIXED_TEXT_SCALE}>
@@ -26,7 +36,7 @@ interface NoteReadingProps {
 }
 
 export function NoteReading({ midi, hz, onChange }: NoteReadingProps) {
-  const fontSize = useIsShortScreen() ? 72 : 112;
+  const { height, noteFontSize } = useReadingSize();
   return (
     <View>
       <Stepper
@@ -36,7 +46,9 @@ export function NoteReading({ midi, hz, onChange }: NoteReadingProps) {
         range={NOTE_RANGE_MIDI}
         onChange={onChange}
       >
-        <NoteReadout midi={midi} fontSize={fontSize} />
+        <View style={[styles.value, { height }]}>
+          <NoteReadout midi={midi} fontSize={noteFontSize} />
+        </View>
       </Stepper>
       <Caption text={formatFrequency(hz)} />
     </View>
@@ -56,9 +68,9 @@ export function FrequencyReading({ hz, onChange, onPress }: FrequencyReadingProp
   const a4Hz = useStoreValue('settings', (settings) => settings.a4Hz);
   const naming = useStoreValue('settings', (settings) => settings.noteNaming);
   const { width, onLayout } = useLayoutSize();
-  const maxFontSize = useIsShortScreen() ? 64 : 96;
+  const { height, digitFontSize } = useReadingSize();
   const fittingFontSize = width / (String(hz).length * DIGIT_WIDTH_EM);
-  const fontSize = clampToRange(fittingFontSize, { min: FONT_SIZE.heading, max: maxFontSize });
+  const fontSize = clampToRange(fittingFontSize, { min: FONT_SIZE.heading, max: digitFontSize });
 
   return (
     <View>
@@ -69,7 +81,7 @@ export function FrequencyReading({ hz, onChange, onPress }: FrequencyReadingProp
         range={FREQUENCY_RANGE_HZ}
         onChange={onChange}
       >
-        <View onLayout={onLayout} style={styles.frequency}>
+        <View onLayout={onLayout} style={[styles.value, { height }]}>
           <Touchable
             label={`${hz} Hz, type a frequency`}
             onPress={onPress}
@@ -87,6 +99,6 @@ export function FrequencyReading({ hz, onChange, onPress }: FrequencyReadingProp
 }
 
 const styles = StyleSheet.create({
-  frequency: { flex: 1 },
-  touchArea: { alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  value: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  touchArea: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 });

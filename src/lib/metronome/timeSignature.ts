@@ -5,6 +5,7 @@ import type { BeatUnit, MetronomeConfig, Subdivision } from './config';
 export type TimeSignature = Pick<MetronomeConfig, 'beatsPerBar' | 'beatUnit' | 'isCompound'>;
 
 const UNITS_PER_COMPOUND_BEAT = 3;
+const COMPOUND_UNIT_COUNTS = [6, 9, 12];
 
 const SUBDIVISION_NAMES: Record<BeatUnit | 'compound', Record<Subdivision, string>> = {
   2: { 1: 'Halves', 2: 'Quarters', 3: 'Triplets', 4: 'Eighths' },
@@ -14,12 +15,14 @@ const SUBDIVISION_NAMES: Record<BeatUnit | 'compound', Record<Subdivision, strin
 };
 
 function listSignaturesOfUnit(beatUnit: BeatUnit): TimeSignature[] {
-  const compoundBeatCounts = beatUnit === 8 ? [2, 3, 4] : [];
-  const simpleBeatCounts = listIntegers(BEATS_PER_BAR_RANGE);
-  return [
-    ...compoundBeatCounts.map((beatsPerBar) => ({ beatsPerBar, beatUnit, isCompound: true })),
-    ...simpleBeatCounts.map((beatsPerBar) => ({ beatsPerBar, beatUnit, isCompound: false })),
-  ];
+  return listIntegers(BEATS_PER_BAR_RANGE).flatMap((unitCount) => {
+    const signatures = [{ beatsPerBar: unitCount, beatUnit, isCompound: false }];
+    if (beatUnit === 8 && COMPOUND_UNIT_COUNTS.includes(unitCount)) {
+      const beatsPerBar = unitCount / UNITS_PER_COMPOUND_BEAT;
+      signatures.push({ beatsPerBar, beatUnit, isCompound: true });
+    }
+    return signatures;
+  });
 }
 
 export const TIME_SIGNATURES = BEAT_UNITS.flatMap(listSignaturesOfUnit);
