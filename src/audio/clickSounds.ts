@@ -41,25 +41,30 @@ const TIMBRES: Record<ClickSound, Timbre> = {
   },
 };
 
-const LEVELS: Record<ClickLevel, { peak: number; pitchRatio: number }> = {
-  accented: { peak: 1, pitchRatio: 4 / 3 },
-  plain: { peak: 0.7, pitchRatio: 1 },
-  subdivision: { peak: 0.35, pitchRatio: 1 },
+interface Emphasis {
+  peak: number;
+  pitchRatio: number;
+  durationRatio: number;
+}
+
+const EMPHASES: Record<ClickLevel, Emphasis> = {
+  accented: { peak: 1, pitchRatio: 4 / 3, durationRatio: 1 },
+  plain: { peak: 0.7, pitchRatio: 1, durationRatio: 1 },
+  // At full length, fast subdivisions would merge into a tone.
+  subdivision: { peak: 0.35, pitchRatio: 1, durationRatio: 0.55 },
 };
 
 const RELEASE_SEC = 0.01;
 /** Soft saturation raises the loudness that a given peak allows. */
 const SATURATION_DRIVE = 1.2;
 
-function computeSample(timbre: Timbre, pitchRatio: number, timeSec: number): number {
+function sumPartials({ partials }: Timbre, pitchRatio: number, timeSec: number): number {
   let sum = 0;
-  for (const { hz, amplitude, decaySec } of timbre.partials) {
+  for (const { hz, amplitude, decaySec } of partials) {
     const phase = 2 * Math.PI * hz * pitchRatio * timeSec;
     sum += amplitude * Math.exp(-timeSec / decaySec) * Math.sin(phase);
   }
-  const attack = timeSec / timbre.attackSec;
-  const release = (timbre.durationSec - timeSec) / RELEASE_SEC;
-  return Math.min(1, attack, release) * Math.tanh(SATURATION_DRIVE * sum);
+  return sum;
 }
 
 export function renderClick(
@@ -68,10 +73,14 @@ export function renderClick(
   sampleRateHz: number,
 ): Float32Array<ArrayBuffer> {
   const timbre = TIMBRES[sound];
-  const { peak, pitchRatio } = LEVELS[level];
-  const samples = new Float32Array(Math.round(timbre.durationSec * sampleRateHz)).map((_, index) =>
-    computeSample(timbre, pitchRatio, index / sampleRateHz),
-  );
+  const { peak, pitchRatio, durationRatio } = EMPHASES[level];
+  const durationSec = timbre.durationSec * durationRatio;
+
+  const samples = new Float32Array(Math.round(durationSec * sampleRateHz)).map((_, index) => {
+    const timeSec = index / sampleRateHz;
+    const envelope = Math.min(1, timeSec / timbre.attackSec, (durationSec - timeSec) / RELEASE_SEC);
+    return envelope * Math.tanh(SATURATION_DRIVE * sumPartials(timbre, pitchRatio, timeSec));
+  });
   const renderedPeak = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
   return samples.map((sample) => (sample * peak) / renderedPeak);
 }
