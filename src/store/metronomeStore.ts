@@ -15,7 +15,7 @@ export interface MetronomeState {
   config: MetronomeConfig;
   /** True from the request to start, so that the button responds before the output is running. */
   isPlaying: boolean;
-  /** The last beat that the audio clock reached. */
+  /** The last beat that the audio clock reached while the app was visible. */
   currentBeat: Beat | null;
   startMetronome: () => Promise<void>;
   stopMetronome: () => Promise<void>;
@@ -33,7 +33,7 @@ export async function createMetronomeStore(context: StoreContext, scheduler: Cli
       if (get().config.haptics && beat.level !== 'silent') {
         services.haptics.vibrateBeat(beat.level === 'accented');
       }
-      set({ currentBeat: beat });
+      if (services.appLifecycle.isInForeground()) set({ currentBeat: beat });
     }
 
     return {

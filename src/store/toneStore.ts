@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { EndReason } from '@/audio/audioClient';
 import { playTone, type Tone, type TonePlayback } from '@/audio/tonePlayback';
 import { getToneHz, type ToneConfig, toneConfigSchema } from '@/lib/tone/config';
 import type { StoreContext } from './context';
@@ -29,6 +30,13 @@ export async function createToneStore(context: StoreContext) {
     return { config, hz: getToneHz(config, settings.getState().a4Hz) };
   }
 
+  function stopPlayback(reason?: EndReason) {
+    // An interruption halts the output, so a fade would be heard when it next resumes.
+    if (reason === 'interruption') playback?.stopImmediately();
+    else playback?.fadeOut();
+    playback = undefined;
+  }
+
   const store = createStore<ToneState>((set, get) => ({
     ...deriveToneFields(),
     isPlaying: false,
@@ -40,13 +48,10 @@ export async function createToneStore(context: StoreContext) {
         start() {
           playback = playTone(services.audioOutput.context, services.ticker, selectTone(get()));
         },
-        // `onEnd` has already ended the playback, without waiting for the coordinator.
-        stop() {},
+        stop: stopPlayback,
         onEnd(reason) {
-          // An interruption halts the output, so a fade would be heard when it next resumes.
-          if (reason === 'interruption') playback?.stopImmediately();
-          else playback?.fadeOut();
-          playback = undefined;
+          // The coordinator calls `stop` only after its current operation, which can be slow.
+          stopPlayback(reason);
           set({ isPlaying: false });
           showSoundEndNotice(notifier, 'Tone', reason);
         },
