@@ -59,10 +59,9 @@ export function bindTimerEffects(
     applyRunState();
   });
 
-  services.appLifecycle.subscribe((isInForeground) => {
-    if (store.getState().run?.state !== 'running') return;
-    if (isInForeground) void refreshRun().then(applyRunState);
-    else void checkpointRun();
+  // The system can kill a background app without notice. A failed activity is also retried here.
+  services.appLifecycle.subscribe(() => {
+    if (store.getState().run?.state === 'running') void checkpointRun().then(applyRunState);
   });
 
   if (store.getState().run?.state === 'running') {
