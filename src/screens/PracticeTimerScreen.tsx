@@ -44,7 +44,7 @@ export function PracticeTimerScreen() {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.options}
+          style={[styles.options, labelError !== undefined && styles.optionsWithError]}
         >
           <LabelCard error={labelError} />
         </ScrollView>
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   // The options shrink before the dial does, down to the height of the label field.
   options: { flexGrow: 0, flexShrink: 100, minHeight: 70, borderRadius: RADIUS.card },
+  optionsWithError: { flexShrink: 0 },
 });

@@ -28,7 +28,7 @@ export function LabelCard({ error }: { error?: string }) {
         error={error}
         onChangeText={setLabelText}
       />
-      {recentLabels.length > 0 && (
+      {error === undefined && recentLabels.length > 0 && (
         <ScrollView
           horizontal
           role="radiogroup"

@@ -13,6 +13,7 @@ import { ProgressRing } from './ProgressRing';
 
 /** With less height than the minimum, as when the keyboard is open, only the text is shown. */
 const DIAMETER_RANGE = { min: 170, max: 300 };
+const MIN_TEXT_HEIGHT = 80;
 const LONGEST_MINUTES_CLOCK = '59:59';
 
 const subscribeToNothing = () => () => {};
@@ -40,7 +41,7 @@ export function TimerDial({ status }: { status: TimerStatus }) {
 
   return (
     <View onLayout={onLayout} style={styles.container}>
-      {width > 0 && (
+      {height >= MIN_TEXT_HEIGHT && (
         <View style={hasRing && [styles.ringContent, { width: diameter, height: diameter }]}>
           {hasRing && (
             <ProgressRing
