@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import { Glow } from '@/components/Glow';
 import { MicrophonePrompt } from '@/components/MicrophonePrompt';
 import { ClipList } from '@/components/recorder/ClipList';
@@ -6,12 +5,11 @@ import { QualitySelect } from '@/components/recorder/QualitySelect';
 import { RecordPanel } from '@/components/recorder/RecordPanel';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useStoreValue } from '@/hooks/useStores';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
 export function RecorderScreen() {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const isMicrophoneAllowed = useStoreValue('permission', ({ status }) => status === 'granted');
   const isRecording = useStoreValue('recorder', ({ status }) => status === 'recording');
   const hasClips = useStoreValue('clipLibrary', ({ clips }) => clips.length > 0);
@@ -19,9 +17,9 @@ export function RecorderScreen() {
   return (
     <Screen backdrop={<Glow color="danger" isVisible={isRecording} />}>
       <TabHeader title="Recorder" action={<QualitySelect />} />
-      {isMicrophoneAllowed && <RecordPanel isRecording={isRecording} isCompact={isCompact} />}
+      {isMicrophoneAllowed && <RecordPanel isRecording={isRecording} />}
       <ClipList
-        header={!isMicrophoneAllowed && <MicrophonePrompt hasIcon={!hasClips && !isCompact} />}
+        header={!isMicrophoneAllowed && <MicrophonePrompt hasIcon={!hasClips && !isShortScreen} />}
       />
     </Screen>
   );

@@ -21,7 +21,7 @@ export function ClipList({ header }: { header?: ReactNode }) {
   const newestClipId = clips.at(0)?.id;
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }, [newestClipId]);
 
   if (status === 'loading') return header;
@@ -42,33 +42,39 @@ export function ClipList({ header }: { header?: ReactNode }) {
     );
   }
 
+  const heading = <ListHeading title={formatClipTotals(totals)} />;
   return (
-    <FlashList
-      ref={listRef}
-      data={clips}
-      keyExtractor={(clip) => clip.id}
-      renderItem={({ item: clip, index }) => (
-        <ListRow isFirst={index === 0} isLast={index === clips.length - 1}>
-          {missingFileNames.has(clip.fileName) ? (
-            <MissingClipRow clip={clip} />
-          ) : (
-            <ClipRow clip={clip} todayMs={todayMs} />
-          )}
-        </ListRow>
-      )}
-      ListHeaderComponent={
-        <>
-          {header}
-          <ListHeading title={formatClipTotals(totals)} />
-        </>
-      }
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      // By default a new first row is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {!header && heading}
+      <FlashList
+        ref={listRef}
+        data={clips}
+        keyExtractor={(clip) => clip.id}
+        renderItem={({ item: clip, index }) => (
+          <ListRow isFirst={index === 0} isLast={index === clips.length - 1}>
+            {missingFileNames.has(clip.fileName) ? (
+              <MissingClipRow clip={clip} />
+            ) : (
+              <ClipRow clip={clip} todayMs={todayMs} />
+            )}
+          </ListRow>
+        )}
+        ListHeaderComponent={
+          header ? (
+            <>
+              {header}
+              {heading}
+            </>
+          ) : null
+        }
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        // By default a new first row is inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 

@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/tokens';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';
 import { TakeReadout } from './TakeReadout';
 
-interface RecordPanelProps {
-  isRecording: boolean;
-  isCompact: boolean;
-}
-
 const REGULAR_SIZES = { fontSize: 68, meterHeight: 72, buttonDiameter: 84, gap: SPACING.lg };
 const COMPACT_SIZES = { fontSize: 44, meterHeight: 36, buttonDiameter: 64, gap: SPACING.sm };
 
-export function RecordPanel({ isRecording, isCompact }: RecordPanelProps) {
+export function RecordPanel({ isRecording }: { isRecording: boolean }) {
+  const isCompact = useIsShortScreen();
   const { fontSize, meterHeight, buttonDiameter, gap } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
 
   return (
@@ -25,5 +22,5 @@ export function RecordPanel({ isRecording, isCompact }: RecordPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', paddingBottom: SPACING.xs },
+  panel: { alignItems: 'center' },
 });
