@@ -13,7 +13,12 @@ FlatList.prototype.componentDidMount = function (this: FlatList) {
   if (this.props.snapToOffsets) addSnapScrolling(this);
 };
 
-// Chromium scrolls to a field that gains focus, which displaces a sheet while it slides in.
-HTMLInputElement.prototype.focus = function (options) {
-  HTMLElement.prototype.focus.call(this, { ...options, preventScroll: true });
-};
+// Chromium scrolls even a clipped view to reveal a focused field, which displaces a sliding sheet.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden')
+      target.scrollTop = 0;
+  },
+  { capture: true },
+);

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ColorToken, MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
+import {
+  type ColorToken,
+  MAX_FIXED_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -75,7 +81,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: SPACING.sm,
+    marginTop: SPACING.xs,
+    marginBottom: 6,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
@@ -84,7 +91,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 10,
   },
   // Its base width is 0, so the detail uses only spare space and never makes the bar wrap.

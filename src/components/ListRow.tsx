@@ -40,9 +40,7 @@ export function ListRowText({
 }: ListRowTextProps) {
   return (
     <View style={styles.text}>
-      <AppText color={titleColor} numberOfLines={2}>
-        {title}
-      </AppText>
+      <AppText color={titleColor}>{title}</AppText>
       <AppText size="caption" color={subtitleColor}>
         {subtitle}
       </AppText>

@@ -1,11 +1,5 @@
 import { useEffect } from 'react';
-import {
-  type AccessibilityActionEvent,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Slider as AwesomeSlider } from 'react-native-awesome-slider';
 import {
   type SharedValue,
@@ -16,6 +10,7 @@ import {
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { clampToRange, type NumberRange } from '@/lib/numbers';
+import { Adjustable } from './Adjustable';
 
 export interface SliderProps {
   label: string;
@@ -34,7 +29,6 @@ export interface SliderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A drag must start horizontally, so that scrolling across the slider does not change its value.
 const ACTIVE_OFFSET_X: [number, number] = [-3, 3];
 const FAIL_OFFSET_Y: [number, number] = [-10, 10];
@@ -80,23 +74,18 @@ export function Slider({
     onComplete?.(roundToRange(rawValue));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function stepValue(direction: 1 | -1) {
     changeValue(value + direction * accessibilityStep);
     completeChange(value + direction * accessibilityStep);
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={Math.round(value)}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
+    <Adjustable
+      label={label}
+      value={value}
+      valueText={valueText}
+      range={range}
+      onStep={stepValue}
       style={style}
     >
       <AwesomeSlider
@@ -116,7 +105,7 @@ export function Slider({
         containerStyle={styles.track}
         style={styles.touchArea}
       />
-    </View>
+    </Adjustable>
   );
 }
 

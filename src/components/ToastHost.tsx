@@ -7,7 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
-import { type ColorToken, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/tokens';
+import {
+  type ColorToken,
+  MAX_CONTENT_WIDTH,
+  MAX_FIXED_TEXT_SCALE,
+  RADIUS,
+  SPACING,
+} from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { useServices } from '@/hooks/useServices';
 import type { Notifier } from '@/store/notifier';
@@ -43,9 +49,9 @@ function ToastCard({
   const palette = usePalette();
   if (!message) return null;
   return (
-    <Surface style={[styles.card, { borderColor: palette[color] }]}>
+    <Surface onTouchEnd={() => Toast.hide()} style={[styles.card, { borderColor: palette[color] }]}>
       <Icon icon={icon} color={color} />
-      <AppText size="label" style={styles.message}>
+      <AppText size="label" maxScale={MAX_FIXED_TEXT_SCALE} style={styles.message}>
         {message}
       </AppText>
     </Surface>

@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import type { Clip, ClipFile, ClipTotals } from '@/lib/recorder/clips';
 import type { SqlExecutor } from './connection';
-import { createTableQueries, parseRows, sqlBooleanSchema, type TableQueries } from './tableQueries';
+import {
+  createTableQueries,
+  parseRows,
+  sqlBooleanSchema,
+  type TableQueries,
+  timestampSchema,
+} from './tableQueries';
 
 export type ClipCursor = Pick<Clip, 'createdAt' | 'id'>;
 
@@ -23,7 +29,7 @@ const recordingRowSchema = v.object({
   name: v.string(),
   durationMs: v.pipe(v.number(), v.minValue(1)),
   quality: v.picklist(['standard', 'high']),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: timestampSchema,
   loop: sqlBooleanSchema,
   waveform: v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.number())), []),
 });

@@ -3,7 +3,13 @@ import { TIMER_MODES } from '@/constants/timer';
 import type { DayInterval, DayTotal } from '@/lib/history/days';
 import type { PracticeSession } from '@/lib/history/sessions';
 import type { SqlExecutor } from './connection';
-import { createTableQueries, parseRows, sqlBooleanSchema, type TableQueries } from './tableQueries';
+import {
+  createTableQueries,
+  parseRows,
+  sqlBooleanSchema,
+  type TableQueries,
+  timestampSchema,
+} from './tableQueries';
 
 /** The sort key of the last row of a page. */
 export type SessionCursor = Pick<PracticeSession, 'startedAt' | 'id'>;
@@ -26,8 +32,6 @@ export interface SessionQueries extends TableQueries<PracticeSession> {
 }
 
 const NEWEST_FIRST = 'startedAt DESC, id DESC';
-
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
 const sessionRowSchema = v.object({
   id: v.string(),

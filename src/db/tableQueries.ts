@@ -17,6 +17,7 @@ interface TableDefinition<Entity> {
   serializeEntity(entity: Entity): Record<string, SqlValue>;
 }
 
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 export const sqlBooleanSchema = v.pipe(
   v.number(),
   v.transform((value) => value !== 0),

@@ -3,8 +3,8 @@ import { TIMER_MODES } from '@/constants/timer';
 import type { PracticeSession } from '@/lib/history/sessions';
 import type { TimerRun } from '@/lib/timer/timerRun';
 import type { Connection, SqlExecutor } from './connection';
-import { createSessionQueries, timestampSchema } from './sessionQueries';
-import { createTableQueries, type TableQueries } from './tableQueries';
+import { createSessionQueries } from './sessionQueries';
+import { createTableQueries, type TableQueries, timestampSchema } from './tableQueries';
 
 /** The table holds at most one row: the current run. */
 export interface TimerRunQueries extends TableQueries<TimerRun> {

@@ -9,7 +9,7 @@ export function usePresetDeletion() {
   return async function confirmAndDeletePreset(preset: TuningPreset): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this preset?',
-      message: `“${preset.name}” will be deleted for good.`,
+      message: `“${preset.name}” will be deleted. This can’t be undone.`,
       confirmLabel: 'Delete',
     });
     return isConfirmed && deletePreset(preset.id);

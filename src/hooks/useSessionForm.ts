@@ -22,7 +22,6 @@ export function useSessionForm(session: PracticeSession, onClose: () => void) {
   const hasUnsavedChanges = draft.label !== savedDraft.label || draft.note !== savedDraft.note;
   const isValid = errors.label === undefined && errors.note === undefined;
 
-  /** The field is uncontrolled, because props reach a sheet's portal one render late. */
   function getFieldProps(name: keyof SessionDraft) {
     return {
       defaultValue: savedDraft[name],

@@ -1,35 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { getMsUntilMidnight, type WeekTotals } from '@/lib/history/days';
-import { useServices } from './useServices';
+import type { WeekTotals } from '@/lib/history/days';
 import { useStoreValue } from './useStores';
+import { useTodayMs } from './useTodayMs';
 
-/** The last seven days. While the screen is focused, they follow each change of the date. */
+/** The last seven days. They load again when the date changes. */
 export function useWeekTotals(): WeekTotals {
-  const { appLifecycle } = useServices();
-  const isFocused = useIsFocused();
+  const week = useStoreValue('history', (history) => history.week);
   const loadWeek = useStoreValue('history', (history) => history.loadWeek);
+  const todayMs = useTodayMs();
+  const loadedTodayMs = Date.parse(week.today.startsAt);
 
   useEffect(() => {
-    if (!isFocused) return;
-    let midnightTimeoutId: ReturnType<typeof setTimeout> | undefined;
+    if (loadedTodayMs !== todayMs) void loadWeek();
+  }, [loadedTodayMs, todayMs, loadWeek]);
 
-    function refreshWeek() {
-      void loadWeek();
-      clearTimeout(midnightTimeoutId);
-      midnightTimeoutId = setTimeout(refreshWeek, getMsUntilMidnight(Date.now()));
-    }
-
-    refreshWeek();
-    // Timers stop in the background, where the clock or the time zone can also change.
-    const unsubscribe = appLifecycle.subscribe((isInForeground) => {
-      if (isInForeground) refreshWeek();
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(midnightTimeoutId);
-    };
-  }, [isFocused, appLifecycle, loadWeek]);
-
-  return useStoreValue('history', (history) => history.week);
+  return week;
 }

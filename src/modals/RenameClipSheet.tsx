@@ -45,7 +45,7 @@ export function RenameClipSheet({ clip, isOpen, onClose }: RenameClipSheetProps)
     >
       <TextField
         label="Name"
-        value={name}
+        defaultValue={clip.name}
         // Clearing the field to type a new name is not yet a mistake.
         error={name !== '' || hasSubmitted ? error : undefined}
         autoFocus

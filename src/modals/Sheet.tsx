@@ -1,6 +1,7 @@
 import {
   BottomSheetModal,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
@@ -20,13 +21,17 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Called when the user asks to close the sheet. The owner then sets `isOpen` to false. */
   onClose: () => void;
-  /** Mounted each time the sheet opens, and unmounted after it has closed. */
+  /**
+   * Mounted each time the sheet opens. They render in a portal that receives new props one render
+   * late, so a text field whose state is outside the sheet must be uncontrolled.
+   */
   children: ReactNode;
 }
 
 export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const isPresentedRef = useRef(false);
   const animationConfigs = useBottomSheetTimingConfigs({ duration: 220 });
   const handleBackPress = useEffectEvent(() => {
@@ -49,6 +54,11 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
       isPresentedRef.current = false;
     };
   }, [isOpen]);
+
+  // On a short screen the keyboard shrinks the sheet. A form's field and button are at its end.
+  function revealFormEnd() {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   function handleDismiss() {
     if (!isPresentedRef.current) return;
@@ -75,7 +85,12 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
       topInset={insets.top + SPACING.md}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="always" alwaysBounceVertical={false}>
+      <BottomSheetScrollView
+        ref={scrollRef}
+        onLayout={revealFormEnd}
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+      >
         <Surface
           role="dialog"
           aria-label={title}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListHeading, ListRow } from '@/components/ListRow';
@@ -9,6 +9,7 @@ import { PresetRow } from '@/components/presets/PresetRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/ScreenHeader';
 import { SPACING } from '@/constants/tokens';
+import { useLastNonNull } from '@/hooks/useLastNonNull';
 import { useStoreValue } from '@/hooks/useStores';
 import type { TuningPreset } from '@/lib/presets';
 import { PresetMenuSheet } from '@/modals/PresetMenuSheet';
@@ -26,8 +27,14 @@ export function PresetLibraryScreen() {
   const navigation = useNavigation();
   const allPresets = useStoreValue('presets', (state) => state.presets);
   const selectPreset = useStoreValue('presets', (state) => state.selectPreset);
-  // The preset is kept after the menu closes, so its content stays during the closing animation.
-  const [menu, setMenu] = useState<{ preset: TuningPreset; isOpen: boolean } | null>(null);
+  const [menuPreset, setMenuPreset] = useState<TuningPreset | null>(null);
+  const sheetPreset = useLastNonNull(menuPreset);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A new preset is listed near the top, while "More tunings" leaves the list at its end.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [allPresets.length]);
 
   function selectAndGoBack(preset: TuningPreset) {
     void selectPreset(preset.id);
@@ -37,7 +44,7 @@ export function PresetLibraryScreen() {
   return (
     <Screen>
       <StackHeader title="Presets" />
-      <ScrollView showsVerticalScrollIndicator={false}>
+      <ScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
         {groupPresets(allPresets).map(({ title, presets }) => (
           <View key={title}>
             <ListHeading title={title} />
@@ -46,7 +53,7 @@ export function PresetLibraryScreen() {
                 <PresetRow
                   preset={preset}
                   onSelect={() => selectAndGoBack(preset)}
-                  onOpenMenu={() => setMenu({ preset, isOpen: true })}
+                  onOpenMenu={() => setMenuPreset(preset)}
                 />
               </ListRow>
             ))}
@@ -65,7 +72,13 @@ export function PresetLibraryScreen() {
         onPress={() => navigation.navigate('PresetEditor', { mode: 'create' })}
         style={styles.newButton}
       />
-      {menu && <PresetMenuSheet {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />}
+      {sheetPreset && (
+        <PresetMenuSheet
+          preset={sheetPreset}
+          isOpen={menuPreset !== null}
+          onClose={() => setMenuPreset(null)}
+        />
+      )}
     </Screen>
   );
 }

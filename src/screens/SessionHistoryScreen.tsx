@@ -45,7 +45,7 @@ export function SessionHistoryScreen({
           icon={CircleAlert}
           title="Your sessions didn’t load"
           message="Nothing has been deleted."
-          action={{ label: 'Try again', onPress: loadFirstPage }}
+          action={{ label: 'Retry', onPress: loadFirstPage }}
         />
       )}
       {listStatus === 'loaded' && hasSessions && (

@@ -14,7 +14,7 @@ export type InterruptionPhase = 'began' | 'ended';
 export interface AudioSession {
   /** True where input and output must be stopped while the profile changes. */
   readonly restartsOnProfileChange: boolean;
-  /** Rejects when the system refuses the session, as it does during a call. */
+  /** Rejects when the system refuses the session, as iOS does during a call. */
   activate(profile: SessionProfile): Promise<void>;
   deactivate(): Promise<void>;
   /** Interruptions are reported only while a focus is set. `null` abandons the focus. */

@@ -8,14 +8,6 @@ import {
 } from '@test/support/practiceSessions';
 import { advanceTime, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
-// Jest loads a build of this component whose gestures are not worklets. A browser test swipes.
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () =>
-    ({ children }: { children: unknown }) =>
-      children,
-);
-
 async function openTab(tabName: string, sessionFields: Partial<PracticeSession>[]) {
   const app = await renderApp(await createPhoneWithSessions(sessionFields));
   await pressControl(tabName, 'tab');
@@ -41,7 +33,7 @@ test('a list that failed to load can be retried', async () => {
   const { process } = await openTab('Tools', [{ label: 'Scales' }]);
   process.failNext(/SELECT \* FROM sessions/);
   await pressControl('Session History');
-  await pressControl('Try again');
+  await pressControl('Retry');
   expect(screen.getByText('Scales')).toBeOnTheScreen();
 });
 

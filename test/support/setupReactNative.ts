@@ -11,3 +11,11 @@ jest.mock('react-native-gesture-handler', () => ({
 }));
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./fakes/bottomSheet'));
+
+// Jest loads a build of this component whose gestures are not worklets. A browser test swipes.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    ({ children }: { children: unknown }) =>
+      children,
+);

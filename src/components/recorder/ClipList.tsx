@@ -33,7 +33,7 @@ export function ClipList({ header }: { header?: ReactNode }) {
           <EmptyState
             title="Couldn’t load your clips"
             message="Nothing has been deleted."
-            action={{ label: 'Try again', onPress: loadFirstPage }}
+            action={{ label: 'Retry', onPress: loadFirstPage }}
           />
         ) : (
           <EmptyState title="No clips yet" message="Record a passage and listen back." />

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { type AccessibilityActionEvent, type FlatListProps, StyleSheet, View } from 'react-native';
+import { type FlatListProps, StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { TimerPicker, type TimerPickerRef } from 'react-native-timer-picker';
+import { Adjustable } from '@/components/Adjustable';
 import { FONT_FAMILY, FONT_SIZE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { clampToRange, type NumberRange } from '@/lib/numbers';
@@ -18,8 +19,6 @@ interface WheelColumnProps {
 }
 
 export const WHEEL_ROW_HEIGHT = 48;
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** In heights of the wheel. It covers all 60 rows, so that a jump never shows blank ones. */
 const RENDER_WINDOW_SIZE = 43;
@@ -54,21 +53,13 @@ export function WheelColumn({
     if (pickerValue !== value) onChange(pickerValue);
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    onChange(clampToRange(value + (nativeEvent.actionName === 'increment' ? 1 : -1), range));
-  }
-
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuemin={range.min}
-      aria-valuemax={range.max}
-      aria-valuenow={value}
-      aria-valuetext={`${value} ${unit}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
+    <Adjustable
+      label={label}
+      value={value}
+      valueText={`${value} ${unit}`}
+      range={range}
+      onStep={(direction) => onChange(clampToRange(value + direction, range))}
       style={styles.column}
     >
       <TimerPicker
@@ -94,7 +85,7 @@ export function WheelColumn({
           pickerLabel: { fontSize: FONT_SIZE.body, fontWeight: 'normal' },
         }}
       />
-    </View>
+    </Adjustable>
   );
 }
 

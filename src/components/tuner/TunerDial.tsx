@@ -52,7 +52,7 @@ export function TunerDial() {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 110 },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: 92 },
   // Absolute, so that the dial's size does not affect the space from which it is computed.
   dial: { position: 'absolute' },
   note: {
