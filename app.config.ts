@@ -71,6 +71,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: BACKGROUND_COLORS.dark },
       },
     ],
+    './plugins/withDataExtractionRules',
   ],
   experiments: { reactCompiler: true },
 };

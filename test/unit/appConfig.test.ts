@@ -1,10 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import { type AndroidManifest, compileModsAsync, type InfoPlist, XML } from 'expo/config-plugins';
 import { PALETTES } from '@/constants/tokens';
 import { version } from '../../package.json';
+import withDataExtractionRules from '../../plugins/withDataExtractionRules';
 
 const PROJECT_ROOT = path.join(__dirname, '../..');
 
@@ -81,6 +83,10 @@ describe('the default config', () => {
 
   test('turns Android backups off', () => {
     expect(release.application.$['android:allowBackup']).toBe('false');
+  });
+
+  test('declares data extraction rules', () => {
+    expect(release.application.$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
   });
 
   test('declares one Android service, for media playback', () => {
@@ -161,5 +167,34 @@ describe('the development variant', () => {
 
   test('has the development client’s scheme', () => {
     expect(JSON.stringify(development.infoPlist.CFBundleURLTypes)).toContain('exp+pegbox');
+  });
+});
+
+describe('the data extraction rules plugin', () => {
+  let projectRoot: string;
+  const resolveSourcePath = (name = '') => path.join(projectRoot, 'android/app/src/main', name);
+
+  beforeEach(() => {
+    projectRoot = mkdtempSync(path.join(tmpdir(), 'pegbox-prebuild-'));
+    mkdirSync(resolveSourcePath(), { recursive: true });
+    writeFileSync(
+      resolveSourcePath('AndroidManifest.xml'),
+      '<manifest><application android:name=".MainApplication" /></manifest>',
+    );
+  });
+
+  afterEach(() => rmSync(projectRoot, { recursive: true }));
+
+  test('writes a resource that excludes private storage from device transfer', async () => {
+    const config = withDataExtractionRules({ name: 'Pegbox', slug: 'pegbox' });
+    await compileModsAsync(config, { projectRoot, platforms: ['android'] });
+
+    const rulesPath = resolveSourcePath('res/xml/data_extraction_rules.xml');
+    const expectedExclusions = ['file', 'database', 'sharedpref', 'root'].map((domain) => ({
+      $: { domain, path: '.' },
+    }));
+    expect(await XML.readXMLAsync({ path: rulesPath })).toEqual({
+      'data-extraction-rules': { 'device-transfer': [{ exclude: expectedExclusions }] },
+    });
   });
 });
