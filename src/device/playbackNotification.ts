@@ -4,12 +4,18 @@ import { PlaybackNotificationManager } from 'react-native-audio-api';
 import type { PlaybackNotification } from '@/services/playbackNotification';
 import { logError, withErrorLogging } from './errorLog';
 
+// From Android 13 the pause button calls the media session. Earlier versions send a broadcast that
+// the library's receiver ignores, so the button would have no effect.
+const MIN_PAUSE_CONTROL_API_LEVEL = 33;
+
 async function updateNotification(title: string | null): Promise<void> {
   if (title === null) {
     await PlaybackNotificationManager.hide();
   } else {
     await PlaybackNotificationManager.show({ title, state: 'playing' });
-    await PlaybackNotificationManager.enableControl('pause', true);
+    if (Number(Platform.Version) >= MIN_PAUSE_CONTROL_API_LEVEL) {
+      await PlaybackNotificationManager.enableControl('pause', true);
+    }
   }
 }
 

@@ -50,6 +50,12 @@ describe('playback notification', () => {
     expect(phone.notification).toEqual({ title: 'Metronome', hasPauseControl: true });
   });
 
+  testOnAndroid('has no pause control below API level 33', async () => {
+    phone.androidApiLevel = 32;
+    await setTitles('Metronome');
+    expect(phone.notification).toEqual({ title: 'Metronome' });
+  });
+
   testOnAndroid('stays hidden when it is hidden right after it was shown', async () => {
     await setTitles('Metronome', null);
     expect(phone.notification).toBeNull();

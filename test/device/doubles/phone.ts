@@ -19,6 +19,7 @@ function createPhoneState() {
   return {
     events: new EventEmitter().setMaxListeners(0),
     failingOperations: new Set<string>(),
+    androidApiLevel: 33,
     isInCall: false,
     permission: { status: 'granted', canAskAgain: true },
     permissionDialogCount: 0,
@@ -71,6 +72,7 @@ export function resetPhone(): void {
       subscribeToPhone(`appState.${type}`, listener),
   });
   Object.assign(AccessibilityInfo, { addEventListener: subscribeToPhone });
+  if (!IS_IOS) Object.defineProperty(Platform, 'Version', { get: () => phone.androidApiLevel });
 }
 
 /** Makes the next call of a native operation fail. */
