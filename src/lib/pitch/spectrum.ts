@@ -1,16 +1,17 @@
 import computeMagnitudes from 'fourier-transform';
 
+import type { Signal } from './decimator';
 import { BANDWIDTH_HZ } from './range';
 
-export type SpectrumAnalyzer = {
-  readonly binWidthHz: number;
-  readonly binCount: number;
-  computePower(
-    samples: Float64Array,
-    endIndex: number,
-    windowSec: number,
-    power: Float64Array,
-  ): void;
+/** The frequency axis of a spectrum. */
+export type Bins = { readonly binWidthHz: number; readonly binCount: number };
+
+export type SpectrumAnalyzer = Bins & {
+  /**
+   * Writes the power spectrum of the `windowSec` of signal that ended `delaySec` ago. Whatever the
+   * window's length, a steady sinusoid peaks at its mean square.
+   */
+  computeSpectrum(windowSec: number, delaySec: number, spectrum: Float64Array): void;
 };
 
 export function fillHannWindow(window: Float64Array, length: number): void {
@@ -20,7 +21,23 @@ export function fillHannWindow(window: Float64Array, length: number): void {
   }
 }
 
-export function createSpectrumAnalyzer(rateHz: number, maxWindowSec: number): SpectrumAnalyzer {
+/** Writes `length` samples from `startIndex`, each multiplied by `window`, to `output`. */
+export function applyWindow(
+  samples: Float64Array,
+  startIndex: number,
+  window: Float64Array,
+  length: number,
+  output: Float64Array,
+): void {
+  for (let index = 0; index < length; index++) {
+    output[index] = window[index] * samples[startIndex + index];
+  }
+}
+
+export function createSpectrumAnalyzer(
+  { samples, rateHz }: Signal,
+  maxWindowSec: number,
+): SpectrumAnalyzer {
   const fftSize = 2 ** Math.ceil(Math.log2(maxWindowSec * rateHz));
   const binWidthHz = rateHz / fftSize;
   const binCount = Math.ceil(BANDWIDTH_HZ / binWidthHz) + 1;
@@ -29,26 +46,33 @@ export function createSpectrumAnalyzer(rateHz: number, maxWindowSec: number): Sp
   const magnitudes = new Float64Array(fftSize / 2);
   let windowLength = 0;
 
-  return {
-    binWidthHz,
-    binCount,
-    computePower(samples, endIndex, windowSec, power) {
-      const length = Math.floor(windowSec * rateHz);
-      if (length !== windowLength) {
-        windowLength = length;
-        fillHannWindow(window, length);
-        windowed.fill(0, length);
-      }
-      const startIndex = endIndex - length;
-      for (let index = 0; index < length; index++) {
-        windowed[index] = window[index] * samples[startIndex + index];
-      }
-      computeMagnitudes(windowed, magnitudes);
-      const scale = 2 * (fftSize / length) ** 2;
-      for (let bin = 0; bin < binCount; bin++) {
-        const magnitude = magnitudes[bin];
-        power[bin] = scale * magnitude * magnitude;
-      }
-    },
-  };
+  function computeSpectrum(windowSec: number, delaySec: number, spectrum: Float64Array): void {
+    const length = Math.floor(windowSec * rateHz);
+    if (length !== windowLength) {
+      windowLength = length;
+      fillHannWindow(window, length);
+      windowed.fill(0, length);
+    }
+    const startIndex = samples.length - Math.round(delaySec * rateHz) - length;
+    applyWindow(samples, startIndex, window, length, windowed);
+    computeMagnitudes(windowed, magnitudes);
+
+    const scale = 2 * (fftSize / length) ** 2;
+    for (let bin = 0; bin < binCount; bin++) {
+      const magnitude = magnitudes[bin];
+      spectrum[bin] = scale * magnitude * magnitude;
+    }
+  }
+
+  return { binWidthHz, binCount, computeSpectrum };
+}
+
+/** Returns the largest value of `spectrum` within `radiusBins` of `centerBin`. */
+export function findMaxNear(spectrum: Float64Array, centerBin: number, radiusBins: number): number {
+  const lastBin = Math.min(spectrum.length - 1, centerBin + radiusBins);
+  let max = 0;
+  for (let bin = Math.max(0, centerBin - radiusBins); bin <= lastBin; bin++) {
+    if (spectrum[bin] > max) max = spectrum[bin];
+  }
+  return max;
 }

@@ -1,61 +1,50 @@
-import { MAX_PARTIAL_COUNT, type Partials } from './partials';
-import { getDistanceCents, MIN_PITCH_HZ } from './range';
+/*
+ * YIN (de Cheveigné and Kawahara, 2002) on the denoised signal.
+ *
+ * YIN's difference function is d(τ) = mean of (x(t) - x(t + τ))². The denoised signal is a sum of
+ * sinusoids with mean squares P and angular frequencies ω, so the function and its cumulative mean
+ * have closed forms:
+ *
+ *   d(τ)                  = 2 Σ P (1 - cos ωτ)
+ *   mean of d over (0, τ] = 2 Σ P (1 - sin ωτ / ωτ)
+ *
+ * They are exact at any lag, also between samples, and cost one term per partial.
+ */
 
-const MAX_DIP_COUNT = 16;
-const COMPRESSION = 0.75;
-const DIP_MARGIN = 0.06;
-const HELD_BONUS = 0.05;
-const HELD_BONUS_DOWN = 0.1;
-const TILT_HZ = 1000;
+/** A sum of `count` sinusoids. */
+export type Sinusoids = {
+  readonly count: number;
+  readonly hz: ArrayLike<number>;
+  readonly power: ArrayLike<number>;
+};
 
-export function createYin() {
-  const weights = new Float64Array(MAX_PARTIAL_COUNT);
-  const dips = Array.from({ length: MAX_DIP_COUNT }, () => ({ hz: 0, confidence: 0 }));
-
-  function computeNormalizedDifference({ count, hz }: Partials, lagSec: number): number {
-    let difference = 0;
-    let mean = 0;
-    for (let index = 0; index < count; index++) {
-      const phase = 2 * Math.PI * hz[index] * lagSec;
-      difference += weights[index] * (1 - Math.cos(phase));
-      mean += weights[index] * (1 - Math.sin(phase) / phase);
-    }
-    return difference / mean;
+/** YIN's cumulative mean normalised difference: 0 at a period, and near 1 at unrelated lags. */
+export function computeNormalizedDifference(
+  { count, hz, power }: Sinusoids,
+  lagSec: number,
+): number {
+  const radiansPerHz = 2 * Math.PI * lagSec;
+  let difference = 0;
+  let cumulativeMean = 0;
+  for (let index = 0; index < count; index++) {
+    const phase = radiansPerHz * hz[index];
+    difference += power[index] * (1 - Math.cos(phase));
+    cumulativeMean += power[index] * (1 - Math.sin(phase) / phase);
   }
+  return difference / cumulativeMean;
+}
 
-  function descend({ count, hz }: Partials, lagSec: number): number {
-    let slope = 0;
-    let curvature = 0;
-    for (let index = 0; index < count; index++) {
-      const omega = 2 * Math.PI * hz[index];
-      slope += weights[index] * omega * Math.sin(omega * lagSec);
-      curvature += weights[index] * omega * omega;
-    }
-    return lagSec - slope / curvature;
+/**
+ * YIN's parabolic interpolation: returns the lag at the bottom of the dip near `lagSec`. The
+ * parabola has the curvature of a perfect dip, which no other exceeds, so it cannot overshoot.
+ */
+export function interpolateDip({ count, hz, power }: Sinusoids, lagSec: number): number {
+  let slope = 0;
+  let curvature = 0;
+  for (let index = 0; index < count; index++) {
+    const radiansPerSec = 2 * Math.PI * hz[index];
+    slope += power[index] * radiansPerSec * Math.sin(radiansPerSec * lagSec);
+    curvature += power[index] * radiansPerSec * radiansPerSec;
   }
-
-  return function findPitch(partials: Partials, heldHz: number) {
-    let strongest = 0;
-    for (let index = 0; index < partials.count; index++) {
-      weights[index] = partials.power[index] ** COMPRESSION / (1 + partials.hz[index] / TILT_HZ);
-      if (weights[index] > weights[strongest]) strongest = index;
-    }
-    const dipCount = Math.min(MAX_DIP_COUNT, Math.floor(partials.hz[strongest] / MIN_PITCH_HZ));
-    let best = 0;
-    let held = -1;
-    for (let index = 0; index < dipCount; index++) {
-      const lagSec = descend(partials, descend(partials, (index + 1) / partials.hz[strongest]));
-      dips[index].hz = 1 / lagSec;
-      dips[index].confidence = 1 - computeNormalizedDifference(partials, lagSec);
-      best = Math.max(best, dips[index].confidence);
-      if (getDistanceCents(1 / lagSec, heldHz) < 50) held = index;
-    }
-    let threshold = best - DIP_MARGIN;
-    if (held >= 0 && dips[held].confidence > threshold - HELD_BONUS_DOWN)
-      threshold = dips[held].confidence - DIP_MARGIN + HELD_BONUS;
-    for (let index = 0; index < dipCount; index++) {
-      if (dips[index].confidence >= threshold) return dips[index];
-    }
-    return null;
-  };
+  return lagSec - slope / curvature;
 }
