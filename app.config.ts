@@ -61,6 +61,7 @@ const config: ExpoConfig = {
     ['react-native-audio-api', { disableFFmpeg: true, disableStaticExternalLibs: true }],
     // Background playback would add a second media service.
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-dev-client', { addGeneratedScheme: IS_DEVELOPMENT }],
     [
       'expo-splash-screen',

@@ -1,8 +1,8 @@
 import { Rubik_400Regular } from '@expo-google-fonts/rubik/400Regular';
 import { Rubik_500Medium } from '@expo-google-fonts/rubik/500Medium';
 import { Rubik_600SemiBold } from '@expo-google-fonts/rubik/600SemiBold';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useStoreLoader } from '@/hooks/useStoreLoader';
 import { StoresContext, useStoreValue } from '@/hooks/useStores';
 import { ExtraTextScaleContext } from '@/hooks/useTextScale';
 import { ConfirmDialog } from '@/modals/ConfirmDialog';
+import { SheetProvider } from '@/modals/SheetProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import type { Services } from '@/services';
@@ -67,13 +68,17 @@ function AppLoader() {
 function LoadedApp() {
   const { logError } = useServices();
   const theme = useStoreValue('settings', (settings) => settings.theme);
+  const stopMetronome = useStoreValue('metronome', (state) => state.stopMetronome);
+
+  // Removing the app from Android's recent apps unmounts it, but its playback service lives on.
+  useEffect(() => () => void stopMetronome(), [stopMetronome]);
 
   return (
     <ThemeProvider preference={theme}>
       <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={logError}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
         <ConfirmDialog />
       </ErrorBoundary>
       <ToastHost />

@@ -21,7 +21,9 @@ export const browserMicrophonePermission: MicrophonePermission = {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
       stream.getTracks().forEach((track) => track.stop());
     } catch (error) {
-      if (error instanceof DOMException && error.name === 'NotAllowedError') return 'denied';
+      const isDenied = error instanceof DOMException && error.name === 'NotAllowedError';
+      if (isDenied)
+        return (await queryMicrophonePermission()).state === 'denied' ? 'blocked' : 'denied';
     }
     return 'granted';
   },

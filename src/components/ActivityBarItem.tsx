@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    // Without a fixed height, Yoga gives a row with a growing child the full available width.
+    height: MIN_TOUCH_SIZE + 2,
     marginTop: SPACING.xs,
     marginBottom: 6,
     borderWidth: 1,
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
     paddingLeft: 10,
   },
   // Its base width is 0, so the detail uses only spare space and never makes the bar wrap.

@@ -18,15 +18,15 @@ function OptionPicker<Value>({
   options,
   value,
   onChange,
-  ...styleProps
-}: ChoiceProps<Value> & Pick<PickerProps, 'style' | 'itemStyle'>) {
+  ...pickerProps
+}: ChoiceProps<Value> & Pick<PickerProps, 'style' | 'itemStyle' | 'accessibilityLabel'>) {
   return (
     <Picker
       accessibilityLabel={label}
       prompt={label}
       selectedValue={String(options.findIndex((option) => option.value === value))}
       onValueChange={(index) => onChange(options[Number(index)].value)}
-      {...styleProps}
+      {...pickerProps}
     >
       {options.map((option, index) => (
         <Picker.Item key={option.label} label={option.label} value={String(index)} />
@@ -75,12 +75,16 @@ function WheelSelect<Value>(props: ChoiceProps<Value>) {
 
 /** Elsewhere the picker opens its own list, so it lies transparent over the pill. */
 function DialogSelect<Value>(props: ChoiceProps<Value>) {
+  const selectedLabel = findSelectedLabel(props);
+  // TalkBack reads the label in place of the selected item.
+  const spokenLabel = Platform.OS === 'android' ? `${props.label}, ${selectedLabel}` : props.label;
+
   return (
     <View style={styles.container}>
       <View aria-hidden>
-        <Pill text={findSelectedLabel(props)} hasChevron />
+        <Pill text={selectedLabel} hasChevron />
       </View>
-      <OptionPicker {...props} style={styles.overlayPicker} />
+      <OptionPicker {...props} accessibilityLabel={spokenLabel} style={styles.overlayPicker} />
     </View>
   );
 }

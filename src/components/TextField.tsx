@@ -1,7 +1,8 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import type { TextInput as GestureTextInput } from 'react-native-gesture-handler';
 import {
   FONT_FAMILY,
   FONT_SIZE,
@@ -10,6 +11,7 @@ import {
   RADIUS,
   SPACING,
 } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import { ExtraTextScaleContext } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
@@ -26,7 +28,15 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFocus' | 
   accessory?: ReactNode;
 }
 
-export function TextField({ label, icon, error, accessory, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  icon,
+  error,
+  accessory,
+  autoFocus,
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const palette = usePalette();
   const controlColor = useControlColor();
   const fontSize = FONT_SIZE.body * use(ExtraTextScaleContext);
@@ -34,6 +44,12 @@ export function TextField({ label, icon, error, accessory, style, ...inputProps 
   // A sheet moves above the keyboard only for its own input component.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
   const validBorderColor = isFocused ? 'accentInk' : controlColor;
+  const inputRef = useRef<TextInput & GestureTextInput>(null);
+
+  // On iOS the native `autoFocus` ignores `selectTextOnFocus`, which `focus()` applies.
+  useEffect(() => {
+    if (autoFocus) inputRef.current?.focus();
+  }, [autoFocus]);
 
   return (
     <View style={styles.container}>
@@ -53,6 +69,7 @@ export function TextField({ label, icon, error, accessory, style, ...inputProps 
       >
         {icon && <Icon icon={icon} size={20} color="accentInk" />}
         <Input
+          ref={inputRef}
           accessibilityLabel={label}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={palette.muted}
@@ -75,9 +92,10 @@ export function TextField({ label, icon, error, accessory, style, ...inputProps 
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <AppText role="alert" accessibilityLiveRegion="polite" size="caption" color="danger">
+    <AppText role="alert" size="caption" color="danger">
       {message}
     </AppText>
   );

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -16,6 +17,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const { systemUi } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+  const barContentStyle = scheme === 'dark' ? 'light' : 'dark';
 
   useLayoutEffect(() => {
     systemUi.applyTheme(preference, PALETTES[scheme].background);
@@ -27,7 +29,8 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
 
   return (
     <ColorSchemeContext value={scheme}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </ColorSchemeContext>
   );

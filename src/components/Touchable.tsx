@@ -1,6 +1,6 @@
 import { createAnimatedPressable } from 'pressto';
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 export interface TouchableProps {
   /** The accessible name. It is required, so that no control can be written without one. */
@@ -48,7 +48,8 @@ export function Touchable({
     ...otherProps,
     accessibilityLabel: label,
     accessibilityHint: hint,
-    accessibilityRole: role,
+    // VoiceOver has no trait for a tab, and presents a selected button in a tab bar as one.
+    accessibilityRole: role === 'tab' && Platform.OS === 'ios' ? 'button' : role,
     accessibilityState: { disabled: isDisabled },
     'aria-disabled': isDisabled,
     disabled: isDisabled,
@@ -56,9 +57,15 @@ export function Touchable({
   };
 
   if (role === 'button') {
+    // Android's native button accepts a click from TalkBack, but not from Switch Access.
+    const activationProps = Platform.OS === 'android' && {
+      accessibilityActions: [{ name: 'activate' }],
+      onAccessibilityAction: isDisabled ? undefined : sharedProps.onPress,
+    };
     return (
       <NativeButton
         {...sharedProps}
+        {...activationProps}
         animationConfig={PRESS_ANIMATION}
         metadata={isDisabled}
         rippleColor="transparent"

@@ -3,8 +3,8 @@ import type { Services } from '@/services';
 import { createStores, type Stores } from '@/store';
 import type { Notifier } from '@/store/notifier';
 
-// Android mounts the root again when it recreates the activity, while a metronome or timer may
-// still be running. The new tree must attach to the same stores.
+// Android mounts the root again when it recreates the activity, while a timer may still be
+// running. The new tree must attach to the same stores.
 const storesByServices = new WeakMap<Services, Promise<Stores>>();
 
 function loadStoresOnce(services: Services, notifier: Notifier): Promise<Stores> {

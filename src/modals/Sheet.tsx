@@ -12,7 +12,8 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Surface } from '@/components/Surface';
 import { MAX_CONTENT_WIDTH, MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/tokens';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { SheetBackdrop, SheetBackground, SheetContainer, SheetHandle } from './SheetParts';
+import { registerOpenSheet } from './SheetProvider';
 
 interface SheetProps {
   isOpen: boolean;
@@ -46,7 +47,9 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
     modal?.present();
     isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const unregisterSheet = registerOpenSheet();
     return () => {
+      unregisterSheet();
       subscription.remove();
       Keyboard.dismiss();
       // After `dismiss` on a modal that is already closed, the library ignores `present`.
@@ -76,6 +79,7 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
       animationConfigs={animationConfigs}
       backdropComponent={(props) => <SheetBackdrop {...props} onPress={onClose} />}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       // Sliders and wheels in the content need their own drag gestures.
       enableContentPanningGesture={false}

@@ -1,9 +1,19 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Surface } from '@/components/Surface';
 import { RADIUS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
+
+/** Keeps VoiceOver inside the top sheet when one sheet opens over another. */
+export function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
 
 export function SheetBackdrop({
   animatedIndex,
@@ -31,6 +41,7 @@ export function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

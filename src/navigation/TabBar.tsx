@@ -6,7 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Metronome from 'lucide-react-native/icons/metronome';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Divider } from '@/components/OptionRow';
@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         focusedScreenName={getFocusedRouteNameFromRoute(focusedRoute) ?? focusedRoute.name}
       />
       <Divider />
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
         {state.routes.map((route) => {
           const { label, icon } = TABS[route.name as keyof TabParams];
           const color = route === focusedRoute ? 'accentInk' : 'muted';

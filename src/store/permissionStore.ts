@@ -18,8 +18,11 @@ export async function createPermissionStore(
 
     async requestPermission() {
       await tryOperation('Allow the microphone for Pegbox in your phone’s settings.', async () => {
-        if (get().status === 'blocked') await microphonePermission.openSystemSettings();
-        else set({ status: await microphonePermission.requestAccess() });
+        const wasBlocked = get().status === 'blocked';
+        // Android also reports a dismissed dialog as blocked, and only a request corrects that.
+        const status = await microphonePermission.requestAccess();
+        set({ status });
+        if (wasBlocked && status === 'blocked') await microphonePermission.openSystemSettings();
       });
     },
   }));

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { createSqliteFile } from '@test/support/fakes/sqlDatabase';
-import { advanceTime, pressControl, waitForUi } from '@test/support/renderApp';
+import { advanceTime, openTab, pressControl, waitForUi } from '@test/support/renderApp';
 import { phone } from './doubles/phone';
 import './support';
 
@@ -30,7 +30,7 @@ async function tuneNote(): Promise<void> {
 }
 
 async function playMetronome(): Promise<void> {
-  await pressControl('Metronome', 'tab');
+  await openTab('Metronome');
   expect(phone.isInputStreamOpen).toBe(false);
   await pressControl('Start');
   await advanceTime(2000);
@@ -40,7 +40,7 @@ async function playMetronome(): Promise<void> {
 }
 
 async function recordClip(): Promise<void> {
-  await pressControl('Recorder', 'tab');
+  await openTab('Recorder');
   await pressControl('Record');
   expect(phone.isOutputRendering).toBe(false);
   await advanceTime(3000);

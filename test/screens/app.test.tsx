@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '@/App';
 import { createFakePhone } from '@test/support/fakePhone';
 import { launchStores } from '@test/support/launchStores';
-import { pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +39,7 @@ test('recovers from a rendering error with Retry', async () => {
     },
   });
 
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   await pressControl('Retry');
   expect(screen.getByText('Listening')).toBeOnTheScreen();
@@ -54,4 +54,21 @@ test('reuses the running stores when Android mounts the root again', async () =>
   render(<App services={services} />);
   await waitForUi();
   expect(openSpy).toHaveBeenCalledTimes(1);
+});
+
+test('stops the metronome when the root unmounts', async () => {
+  const { services } = await renderApp();
+  await openTab('Metronome');
+  await pressControl('Start');
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(services.audioOutput.isRunning()).toBe(false);
+});
+
+test('hides the screen from a screen reader while a sheet is open', async () => {
+  await renderApp();
+  await pressControl(/^Tuner settings/);
+  expect(screen.queryByRole('button', { name: 'Metronome' })).not.toBeOnTheScreen();
+  await pressControl('Close');
+  expect(screen.getByRole('button', { name: 'Metronome' })).toBeOnTheScreen();
 });

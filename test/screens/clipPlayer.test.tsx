@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhoneWithClips, removeClipFile } from '@test/support/clips';
-import { pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
 const getScrubBar = () => screen.getByRole('adjustable', { name: 'Position' });
@@ -12,7 +12,7 @@ async function typeNewName(name: string): Promise<void> {
 
 beforeEach(async () => {
   app = await renderApp(await createPhoneWithClips(1));
-  await pressControl('Recorder', 'tab');
+  await openTab('Recorder');
   await pressControl(/^Take 1/);
 });
 

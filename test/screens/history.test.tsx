@@ -6,16 +6,16 @@ import {
   listStoredRows,
   shiftClock,
 } from '@test/support/practiceSessions';
-import { advanceTime, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
-async function openTab(tabName: string, sessionFields: Partial<PracticeSession>[]) {
+async function renderTab(tabName: string, sessionFields: Partial<PracticeSession>[]) {
   const app = await renderApp(await createPhoneWithSessions(sessionFields));
-  await pressControl(tabName, 'tab');
+  await openTab(tabName);
   return app;
 }
 
 async function openHistory(sessionFields: Partial<PracticeSession>[]) {
-  const app = await openTab('Tools', sessionFields);
+  const app = await renderTab('Tools', sessionFields);
   await pressControl('Session History');
   return app;
 }
@@ -30,7 +30,7 @@ test('a fresh install has an empty state that leads to the timer', async () => {
 });
 
 test('a list that failed to load can be retried', async () => {
-  const { process } = await openTab('Tools', [{ label: 'Scales' }]);
+  const { process } = await renderTab('Tools', [{ label: 'Scales' }]);
   process.failNext(/SELECT \* FROM sessions/);
   await pressControl('Session History');
   await pressControl('Retry');
@@ -68,13 +68,13 @@ describe('after midnight', () => {
   });
 
   test('an open Tools hub shifts its chart', async () => {
-    await openTab('Tools', [{}]);
+    await renderTab('Tools', [{}]);
     await advanceTime(5000);
     expect(getChart()).toHaveAccessibleName(EXPECTED_CHART_NAME);
   });
 
   test('the chart shifts when a suspended app returns', async () => {
-    const { services } = await openTab('Tools', [{}]);
+    const { services } = await renderTab('Tools', [{}]);
     await act(async () => services.appLifecycle.setInForeground(false));
     shiftClock(8 * HOUR_MS);
     await act(async () => services.appLifecycle.setInForeground(true));
@@ -142,18 +142,18 @@ describe('the edit sheet', () => {
 
 describe('"Delete all sessions" in Settings', () => {
   test('is disabled without sessions', async () => {
-    await openTab('Settings', []);
+    await renderTab('Settings', []);
     expect(screen.getByRole('button', { name: 'Delete all sessions' })).toBeDisabled();
   });
 
   test('says how many sessions it will delete', async () => {
-    await openTab('Settings', [{}, {}, {}]);
+    await renderTab('Settings', [{}, {}, {}]);
     await pressControl('Delete all sessions');
     expect(screen.getByText('Delete 3 sessions?')).toBeOnTheScreen();
   });
 
   test('deletes them after the confirmation', async () => {
-    const { phone } = await openTab('Settings', [{}, {}, {}]);
+    const { phone } = await renderTab('Settings', [{}, {}, {}]);
     await pressControl('Delete all sessions');
     await pressControl('Delete all');
     expect(listStoredRows(phone, 'sessions')).toEqual([]);

@@ -1,17 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePhone, type FakePhoneOptions } from '@test/support/fakePhone';
-import { advanceTime, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 async function openMetronome(phoneOptions?: FakePhoneOptions) {
   const app = await renderApp(await createFakePhone(phoneOptions));
-  await pressControl('Metronome', 'tab');
+  await openTab('Metronome');
   return app;
 }
 
 /** Sends only the touch down of each tap. */
 async function tapAtTimes(name: string | RegExp, timesMs: number[]) {
   for (const timestamp of timesMs) {
-    fireEvent(screen.getByRole('button', { name }), 'responderGrant', {
+    fireEvent(screen.getByRole('button', { name }), 'responderStart', {
       nativeEvent: { timestamp },
     });
   }
@@ -82,7 +82,7 @@ describe('Metronome', () => {
   test('stops from the activity bar', async () => {
     const { services } = await openMetronome();
     await pressControl('Start');
-    await pressControl('Tools', 'tab');
+    await openTab('Tools');
     await pressControl('Stop metronome');
     expect(services.audioOutput.hasPendingSound()).toBe(false);
   });
@@ -90,7 +90,7 @@ describe('Metronome', () => {
   test('opens from the activity bar', async () => {
     await openMetronome();
     await pressControl('Start');
-    await pressControl('Tools', 'tab');
+    await openTab('Tools');
     await pressControl('Open Metronome, 100 BPM');
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ describe('Metronome', () => {
 describe('BPM Tap', () => {
   beforeEach(async () => {
     await renderApp();
-    await pressControl('Tools', 'tab');
+    await openTab('Tools');
     await pressControl(/^BPM Tap/);
     await tapAtTimes(/^Tap on the beat/, [0, 492, 984, 1476, 1968]);
   });

@@ -97,3 +97,10 @@ test('deletes a preset from the editor after a confirmation', async () => {
   await pressControl('Delete');
   expect(screen.getAllByRole('radio')).toHaveLength(6);
 });
+
+test('announces the error of a field', async () => {
+  const { services } = await openLibrary();
+  await pressControl('New preset');
+  await pressControl('Save');
+  expect(services.screenReader.announce).toHaveBeenCalledWith('Give this preset a name.');
+});

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPhoneWithClips, removeClipFile } from '@test/support/clips';
 import type { FakePhone } from '@test/support/fakePhone';
-import { advanceTime, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 async function openRecorder(phone?: FakePhone) {
   const app = await renderApp(phone);
-  await pressControl('Recorder', 'tab');
+  await openTab('Recorder');
   return app;
 }
 
@@ -44,9 +44,9 @@ test('offers no quality choice during a take', async () => {
 test('stops a take from the activity bar on another tab', async () => {
   await openRecorder();
   await pressControl('Record');
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   await pressControl('Stop recording');
-  await pressControl('Recorder', 'tab');
+  await openTab('Recorder');
   expect(screen.getByText('Clip 2027-01-07 18:00')).toBeOnTheScreen();
 });
 
@@ -98,7 +98,7 @@ describe('Delete all recordings', () => {
   beforeEach(async () => {
     phone = await createPhoneWithClips(8);
     await renderApp(phone);
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     await pressControl('Delete all recordings');
   });
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 async function openSettings() {
   const app = await renderApp();
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   return app;
 }
 

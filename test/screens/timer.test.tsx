@@ -7,11 +7,11 @@ import {
   MINUTE_MS,
   shiftClock,
 } from '@test/support/practiceSessions';
-import { advanceTime, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
+import { advanceTime, openTab, pressControl, renderApp, waitForUi } from '@test/support/renderApp';
 
 async function openTimer(phone?: FakePhone) {
   const app = await renderApp(phone);
-  await pressControl('Tools', 'tab');
+  await openTab('Tools');
   await pressControl('Practice Timer');
   return app;
 }
@@ -128,12 +128,12 @@ describe('the summary', () => {
   test('waits for the timer screen when a countdown ends on another tab', async () => {
     await openTimer();
     await pressControl('Start');
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     await skipTime(20 * MINUTE_MS);
     expect(screen.getByText('Your 20 min countdown has ended and is saved.')).toBeOnTheScreen();
     expect(screen.queryByText('Session saved', { includeHiddenElements: true })).toBeNull();
 
-    await pressControl('Tools', 'tab');
+    await openTab('Tools');
     expect(screen.getByText('Session saved')).toBeOnTheScreen();
   });
 });
@@ -168,16 +168,16 @@ test('a countdown whose session failed to save has a Save button', async () => {
 describe('the activity bar', () => {
   test('shows the timer together with the metronome', async () => {
     await runStopwatch(MINUTE_MS);
-    await pressControl('Metronome', 'tab');
+    await openTab('Metronome');
     await pressControl('Start');
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     expect(screen.getByRole('button', { name: /^Open Practice Timer, 1:0\d/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Open Metronome/ })).toBeOnTheScreen();
   });
 
   test('pauses the timer from another tab', async () => {
     const { phone } = await runStopwatch(MINUTE_MS);
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     await pressControl('Pause timer');
     expect(listStoredRows(phone, 'timerRuns')).toMatchObject([{ state: 'paused' }]);
   });

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '@test/support/renderApp';
+import { openTab, pressControl, renderApp } from '@test/support/renderApp';
 
 async function openToneGenerator() {
   const app = await renderApp();
-  await pressControl('Tools', 'tab');
+  await openTab('Tools');
   await pressControl(/^Tone Generator/);
   return app;
 }
@@ -44,7 +44,7 @@ test('warns about the speaker only below 100 Hz', async () => {
 test('plays on another tab until it is stopped from the activity bar', async () => {
   const { services } = await openToneGenerator();
   await pressControl('Play');
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   expect(services.audioOutput.hasPendingSound()).toBe(true);
   await pressControl('Stop tone');
   expect(services.audioOutput.hasPendingSound()).toBe(false);

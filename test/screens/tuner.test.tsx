@@ -17,7 +17,7 @@ async function renderTuner(settings: Partial<Settings> = {}, options?: FakePhone
 }
 
 describe('the permission prompt', () => {
-  test.each(['undetermined', 'denied'] as const)(
+  test.each(['undetermined', 'denied', 'blocked'] as const)(
     'asks and starts listening when the status is %s',
     async (permission) => {
       await renderTuner({}, { permission });
@@ -28,20 +28,21 @@ describe('the permission prompt', () => {
 
   test('opens the system settings after a permanent denial', async () => {
     const { services } = await renderTuner({}, { permission: 'blocked' });
+    services.microphonePermission.dialogResult = 'blocked';
     await pressControl('Grant');
     expect(services.microphonePermission.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 });
 
-test.each([
-  { name: 'Settings', role: 'tab' },
-  { name: 'Preset, Chromatic', role: 'button' },
-])('closes the microphone when the user presses $name', async ({ name, role }) => {
-  const { services } = await renderTuner();
-  expect(services.pitchSource.isOpen).toBe(true);
-  await pressControl(name, role);
-  expect(services.pitchSource.isOpen).toBe(false);
-});
+test.each(['Settings', 'Preset, Chromatic'])(
+  'closes the microphone when the user presses %s',
+  async (name) => {
+    const { services } = await renderTuner();
+    expect(services.pitchSource.isOpen).toBe(true);
+    await pressControl(name);
+    expect(services.pitchSource.isOpen).toBe(false);
+  },
+);
 
 test('recovers from a dead microphone with Retry', async () => {
   const { services } = await renderTuner();

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '@/App';
 import { createFakePhone, type FakePhone } from './fakePhone';
 
@@ -39,6 +40,10 @@ export async function waitForUi(): Promise<void> {
   reportLayouts();
   await advanceTime(SETTLE_MS / 2);
   reportLayouts();
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {

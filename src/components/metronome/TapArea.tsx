@@ -23,7 +23,8 @@ export function TapArea({ label, onTap, style, children }: TapAreaProps) {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onTap(performance.now())}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={({ nativeEvent }) => onTap(nativeEvent.timestamp)}
+      // Unlike `onResponderGrant`, this also reports a second finger while the first is down.
+      onResponderStart={({ nativeEvent }) => onTap(nativeEvent.timestamp)}
       style={[styles.area, style]}
     >
       {children}

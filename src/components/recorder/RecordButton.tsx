@@ -33,7 +33,7 @@ export function RecordButton({ diameter, isRecording }: RecordButtonProps) {
   }));
 
   return (
-    <View pointerEvents={isDebouncing ? 'none' : 'auto'}>
+    <View collapsable={false} pointerEvents={isDebouncing ? 'none' : 'auto'}>
       <Touchable label={isRecording ? 'Stop recording' : 'Record'} onPress={toggleRecording}>
         <View style={[styles.ring, { width: diameter, height: diameter, borderColor: danger }]}>
           <Animated.View style={[styles.symbol, { backgroundColor: danger }, morphStyle]} />

@@ -6,6 +6,7 @@ import { Select } from '@/components/Select';
 import { StepButton } from '@/components/StepButton';
 import { SPACING } from '@/constants/tokens';
 import { A4_RANGE_HZ, SMOOTHING_RANGE, TOLERANCE_RANGE_CENTS } from '@/constants/tuner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStores, useStoreValue } from '@/hooks/useStores';
 import type { NoteNaming } from '@/lib/noteNames';
 import { TRANSPOSITIONS } from '@/lib/settings';
@@ -36,13 +37,14 @@ export function TunerSettingsRows() {
     range: A4_RANGE_HZ,
     onChange: (a4Hz: number) => update({ a4Hz }),
   };
+  useAnnouncement(`${settings.a4Hz} Hz`);
 
   return (
     <View>
       <OptionRow label="A4 reference">
         <View style={styles.stepper}>
           <StepButton label="Lower A4" step={-1} {...a4Props} />
-          <AppText weight="semibold" color="accentInk" isTabular accessibilityLiveRegion="polite">
+          <AppText weight="semibold" color="accentInk" isTabular>
             {settings.a4Hz} Hz
           </AppText>
           <StepButton label="Raise A4" step={1} {...a4Props} />

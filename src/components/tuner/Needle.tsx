@@ -16,6 +16,8 @@ import { DEGREES_PER_CENT } from './dialGeometry';
 // Slightly longer than an audio frame, so that the needle is still moving when the next arrives.
 const GLIDE_TIMING = { duration: 60, easing: Easing.linear };
 const REST_TIMING = { duration: 300 };
+// Less than one point at the tip. Skipping smaller movements lets a steady note stop animating.
+const MIN_MOVEMENT_CENTS = 0.2;
 const ACTIVE_SIZE = { width: 7, height: 84 };
 const RESTING_SIZE = { width: 3, height: 52 };
 
@@ -24,17 +26,20 @@ function useNeedleCents() {
   const { tuner } = useStores();
   const needleCents = useSharedValue(0);
 
-  useEffect(
-    () =>
-      tuner.subscribe(({ tuning: { reading } }, previous) => {
-        if (reading === previous.tuning.reading) return;
-        if (!reading) return needleCents.set(withTiming(0, REST_TIMING));
-        const cents = clampToRange(reading.cents, NEEDLE_RANGE_CENTS);
-        // A new note is not animated, because the needle could cross the tolerance band.
-        needleCents.set(reading.noteDurationSec === 0 ? cents : withTiming(cents, GLIDE_TIMING));
-      }),
-    [tuner, needleCents],
-  );
+  useEffect(() => {
+    let targetCents = 0;
+    return tuner.subscribe(({ tuning: { reading } }, previous) => {
+      if (reading === previous.tuning.reading) return;
+      if (!reading) return needleCents.set(withTiming(0, REST_TIMING));
+
+      const cents = clampToRange(reading.cents, NEEDLE_RANGE_CENTS);
+      const isNewNote = reading.noteDurationSec === 0;
+      if (!isNewNote && Math.abs(cents - targetCents) < MIN_MOVEMENT_CENTS) return;
+      targetCents = cents;
+      // A new note is not animated, because the needle could cross the tolerance band.
+      needleCents.set(isNewNote ? cents : withTiming(cents, GLIDE_TIMING));
+    });
+  }, [tuner, needleCents]);
 
   return needleCents;
 }

@@ -1,7 +1,8 @@
 // The real sheet needs native layout events. The browser tests exercise it.
+import { Portal } from '@gorhom/portal';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
@@ -21,5 +22,5 @@ export function BottomSheetModal({ ref, children }: BottomSheetModalProps) {
     present: () => setIsPresented(true),
     dismiss: () => setIsPresented(false),
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }
