@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ThemeProvider } from '@/components/ThemeProvider';
 import { ToastHost, toastNotifier } from '@/components/ToastHost';
 import { ServicesContext, useServices } from '@/hooks/useServices';
@@ -82,6 +83,7 @@ function LoadedApp() {
         <ConfirmDialog />
       </ErrorBoundary>
       <ToastHost />
+      <DoubleTapGuard />
     </ThemeProvider>
   );
 }

@@ -3,8 +3,14 @@ import type { AudioFrame, PitchSource } from '@/services/pitchSource';
 import type { AudioClient } from './audioClient';
 import type { AudioCoordinator } from './audioCoordinator';
 
-/** `muted` means that frames arrive but hold only zeros, as when the system blocks the input. */
-export type MicrophoneStatus = 'closed' | 'open' | 'muted' | 'failed';
+export type MicrophoneStatus =
+  | 'closed'
+  | 'open'
+  /** Frames arrive but hold only zeros, as when the system blocks the input. */
+  | 'muted'
+  /** The system refuses the audio session, as it does during a call. */
+  | 'busy'
+  | 'failed';
 
 interface PitchListenerCallbacks {
   /** Called for each frame. `hz` is `null` when the frame has no pitch. */
@@ -18,6 +24,8 @@ const MAX_CHECKS_WITHOUT_FRAME = 4;
 /** After this much audio, a restarted microphone may be restarted again. */
 const RECOVERY_DURATION_SEC = 2;
 const MUTE_TIMEOUT_SEC = 5;
+/** An app without a session is not told when a call ends, so it polls. */
+const BUSY_RETRY_INTERVAL_MS = 1500;
 
 /** Runs the pitch tracker on the microphone, and restarts a stalled microphone once. */
 export function createPitchListener(
@@ -33,6 +41,8 @@ export function createPitchListener(
   let sinceRestartSec = Infinity;
   let zeroInputDurationSec = 0;
   let isRequested = false;
+  let hasStarted = false;
+  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function setStatus(nextStatus: MicrophoneStatus): void {
     if (nextStatus === status) return;
@@ -66,27 +76,33 @@ export function createPitchListener(
 
   const client: AudioClient = {
     async start() {
+      hasStarted = true;
       tracker = null;
       checksWithoutFrame = 0;
       zeroInputDurationSec = 0;
       await pitchSource.start(handleFrame, restartOrFail);
+      setStatus('open');
       watchdogId = setInterval(() => {
         checksWithoutFrame += 1;
         if (checksWithoutFrame === MAX_CHECKS_WITHOUT_FRAME + 1) restartOrFail();
       }, WATCHDOG_INTERVAL_MS);
     },
     stop() {
+      hasStarted = false;
       clearInterval(watchdogId);
       if (status !== 'failed') setStatus('closed');
       return pitchSource.stop();
     },
     onEnd(reason) {
       isRequested = false;
-      if (reason === 'failure') setStatus('failed');
+      if (reason !== 'failure') return;
+      setStatus(hasStarted ? 'failed' : 'busy');
+      if (!hasStarted) retryTimeoutId = setTimeout(requestMicrophone, BUSY_RETRY_INTERVAL_MS);
     },
   };
 
   function requestMicrophone(): void {
+    clearTimeout(retryTimeoutId);
     void audio.requestActivity('tuner', client);
     // Set afterwards, because the call above first ends the previous request.
     isRequested = true;
@@ -98,6 +114,9 @@ export function createPitchListener(
       setStatus('closed');
       requestMicrophone();
     },
-    stopListening: () => void audio.releaseActivity('tuner'),
+    stopListening() {
+      clearTimeout(retryTimeoutId);
+      void audio.releaseActivity('tuner');
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   type ColorToken,
   MAX_FIXED_TEXT_SCALE,
@@ -9,8 +9,10 @@ import {
   RADIUS,
   SPACING,
 } from '@/constants/tokens';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
+import { ignoreSecondTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Surface } from './Surface';
@@ -29,6 +31,21 @@ interface ActivityBarItemProps {
   action: { label: string; icon: LucideIcon; onPress: () => void };
 }
 
+const MIN_DETAIL_WIDTH = 70;
+
+function ItemDetail({ text }: { text?: string }) {
+  const { width, onLayout } = useLayoutSize();
+  return (
+    <View onLayout={onLayout} style={styles.detail}>
+      {width >= MIN_DETAIL_WIDTH && (
+        <AppText size="caption" color="muted" maxScale={MAX_FIXED_TEXT_SCALE} numberOfLines={1}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 /** One running tool in the bar above the tabs. */
 export function ActivityBarItem({
   screenName,
@@ -45,13 +62,22 @@ export function ActivityBarItem({
 
   function openTool() {
     if (screenName === 'Metronome' || screenName === 'Recorder') {
-      navigation.navigate('Tabs', { screen: screenName });
+      navigation.navigate('Tabs', { screen: screenName }, { pop: true });
     } else {
-      navigation.navigate('Tabs', {
-        screen: 'ToolsTab',
-        params: { screen: screenName, initial: false, pop: true },
-      });
+      navigation.navigate(
+        'Tabs',
+        {
+          screen: 'ToolsTab',
+          params: { screen: screenName, initial: false, pop: true },
+        },
+        { pop: true },
+      );
     }
+  }
+
+  function runAction() {
+    ignoreSecondTap();
+    action.onPress();
   }
 
   return (
@@ -61,17 +87,9 @@ export function ActivityBarItem({
         <AppText weight="semibold" isTabular maxScale={MAX_FIXED_TEXT_SCALE} numberOfLines={1}>
           {title}
         </AppText>
-        <AppText
-          size="caption"
-          color="muted"
-          maxScale={MAX_FIXED_TEXT_SCALE}
-          numberOfLines={1}
-          style={styles.detail}
-        >
-          {detail}
-        </AppText>
+        <ItemDetail text={detail} />
       </Touchable>
-      <IconButton {...action} iconSize={20} isIconFilled />
+      <IconButton {...action} iconSize={20} isIconFilled onPress={runAction} />
     </Surface>
   );
 }
@@ -96,6 +114,6 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     paddingLeft: 10,
   },
-  // Its base width is 0, so the detail uses only spare space and never makes the bar wrap.
-  detail: { flexGrow: 1, width: 0 },
+  // The detail uses only spare width, so it never makes the bar wrap.
+  detail: { flexGrow: 1, width: 1 },
 });

@@ -3,9 +3,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
 import {
   type ColorToken,
@@ -37,31 +37,37 @@ export const toastNotifier: Notifier = {
   showError: (message) => usePendingToast.setState({ type: 'error', message }),
 };
 
-function ToastCard({
-  icon,
-  color,
-  message,
-}: {
+interface ToastCardProps extends Pick<ToastConfigParams<unknown>, 'text1' | 'isVisible' | 'hide'> {
   icon: LucideIcon;
   color: ColorToken;
-  message?: string;
-}) {
+}
+
+function ToastCard({ icon, color, text1: message, isVisible, hide }: ToastCardProps) {
   const palette = usePalette();
   if (!message) return null;
   return (
-    <Surface onTouchEnd={() => Toast.hide()} style={[styles.card, { borderColor: palette[color] }]}>
-      <Icon icon={icon} color={color} />
-      <AppText size="label" maxScale={MAX_FIXED_TEXT_SCALE} style={styles.message}>
-        {message}
-      </AppText>
-    </Surface>
+    // The library keeps a hidden toast mounted above the top of the screen.
+    <Pressable
+      aria-hidden={!isVisible}
+      tabIndex={isVisible ? 0 : -1}
+      android_disableSound
+      onPress={() => hide()}
+      style={styles.toast}
+    >
+      <Surface style={[styles.card, { borderColor: palette[color] }]}>
+        <Icon icon={icon} color={color} />
+        <AppText size="label" maxScale={MAX_FIXED_TEXT_SCALE} style={styles.message}>
+          {message}
+        </AppText>
+      </Surface>
+    </Pressable>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  info: ({ text1 }) => <ToastCard icon={Info} color="muted" message={text1} />,
-  warning: ({ text1 }) => <ToastCard icon={TriangleAlert} color="accentInk" message={text1} />,
-  error: ({ text1 }) => <ToastCard icon={CircleAlert} color="danger" message={text1} />,
+  info: (params) => <ToastCard {...params} icon={Info} color="muted" />,
+  warning: (params) => <ToastCard {...params} icon={TriangleAlert} color="accentInk" />,
+  error: (params) => <ToastCard {...params} icon={CircleAlert} color="danger" />,
 };
 
 export function ToastHost() {
@@ -88,12 +94,11 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  toast: { width: '94%', maxWidth: MAX_CONTENT_WIDTH },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    width: '94%',
-    maxWidth: MAX_CONTENT_WIDTH,
     minHeight: 52,
     padding: SPACING.md,
     borderWidth: 1,

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { create } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { DoubleTapGuard, ignoreSecondTap } from '@/components/DoubleTapGuard';
 import { Surface } from '@/components/Surface';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
@@ -21,13 +22,15 @@ interface PendingConfirmation extends ConfirmationOptions {
 const usePendingConfirmation = create<PendingConfirmation | null>(() => null);
 
 function resolveConfirmation(isConfirmed: boolean): void {
+  ignoreSecondTap();
   usePendingConfirmation.getState()?.resolve(isConfirmed);
   usePendingConfirmation.setState(null, true);
 }
 
 /** Asks before a destructive action. Resolves with true only if the user confirms it. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  resolveConfirmation(false);
+  ignoreSecondTap();
+  usePendingConfirmation.getState()?.resolve(false);
   return new Promise((resolve) => usePendingConfirmation.setState({ ...options, resolve }, true));
 }
 
@@ -79,6 +82,7 @@ export function ConfirmDialog() {
             />
           </View>
         </Surface>
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,6 +9,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
+import { ignoreSecondTap } from '@/components/DoubleTapGuard';
 import { IconButton } from '@/components/IconButton';
 import { Surface } from '@/components/Surface';
 import { MAX_CONTENT_WIDTH, MAX_FIXED_TEXT_SCALE, SPACING } from '@/constants/tokens';
@@ -43,12 +44,14 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
   useEffect(() => {
     if (!isOpen) return;
     const modal = modalRef.current;
+    ignoreSecondTap();
     Keyboard.dismiss();
     modal?.present();
     isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     const unregisterSheet = registerOpenSheet();
     return () => {
+      ignoreSecondTap();
       unregisterSheet();
       subscription.remove();
       Keyboard.dismiss();
@@ -61,6 +64,11 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
   // On a short screen the keyboard shrinks the sheet. A form's field and button are at its end.
   function revealFormEnd() {
     if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
+  // The library ignores a `dismiss` that arrives before the sheet has started to open.
+  function dismissIfClosed(snapIndex: number) {
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
   }
 
   function handleDismiss() {
@@ -87,6 +95,7 @@ export function Sheet({ isOpen, title, hasUnsavedChanges, onClose, children }: S
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top + SPACING.md}
+      onChange={dismissIfClosed}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView

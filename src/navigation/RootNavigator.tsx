@@ -17,11 +17,11 @@ export function RootNavigator() {
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         <RootStack.Screen name="PresetEditor" component={PresetEditorScreen} />
-        {/* Not a native modal, because that would cover the app's sheets and toasts on iOS. */}
+        {/* Contained, because any other modal would cover the app's sheets and toasts on iOS. */}
         <RootStack.Screen
           name="ClipPlayer"
           component={ClipPlayerScreen}
-          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          options={{ presentation: 'containedTransparentModal', animation: 'slide_from_bottom' }}
         />
       </RootStack.Navigator>
     </NavigationContainer>

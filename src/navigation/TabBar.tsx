@@ -7,13 +7,13 @@ import Metronome from 'lucide-react-native/icons/metronome';
 import Mic from 'lucide-react-native/icons/mic';
 import Settings from 'lucide-react-native/icons/settings';
 import { Platform, StyleSheet, View } from 'react-native';
+import { ActivityBar } from '@/components/ActivityBar';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Divider } from '@/components/OptionRow';
 import { Touchable } from '@/components/Touchable';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
-import { ActivityBar } from './ActivityBar';
 import type { TabParams } from './routes';
 
 const TABS: Record<keyof TabParams, { label: string; icon: LucideIcon }> = {
@@ -36,9 +36,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={{ backgroundColor: palette.background, paddingBottom: insets.bottom }}>
-      <ActivityBar
-        focusedScreenName={getFocusedRouteNameFromRoute(focusedRoute) ?? focusedRoute.name}
-      />
+      <View style={styles.activityBar}>
+        <ActivityBar
+          focusedScreenName={getFocusedRouteNameFromRoute(focusedRoute) ?? focusedRoute.name}
+        />
+      </View>
       <Divider />
       <View accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'} style={styles.tabs}>
         {state.routes.map((route) => {
@@ -67,6 +69,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  activityBar: { paddingHorizontal: SPACING.sm },
   tabs: { alignSelf: 'center', flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, height: 58 },
 });

@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { ActivityBar } from '@/components/ActivityBar';
 import { Glow } from '@/components/Glow';
 import { ClipPlayback } from '@/components/player/ClipPlayback';
 import { MissingClipNotice } from '@/components/player/MissingClipNotice';
 import { PlayerSheet } from '@/components/player/PlayerSheet';
-import { Screen } from '@/components/Screen';
 import { useStores, useStoreValue } from '@/hooks/useStores';
 import type { RootStackParams } from '@/navigation/routes';
 
@@ -28,10 +28,12 @@ export function ClipPlayerScreen({ navigation, route }: ClipPlayerScreenProps) {
   }, [isDeleted, navigation]);
 
   return (
-    <Screen coversTabBar backdrop={<Glow color="accent" isVisible={!isMissing} />}>
-      <PlayerSheet onClose={() => navigation.goBack()}>
-        {clip && (isMissing ? <MissingClipNotice clip={clip} /> : <ClipPlayback clip={clip} />)}
-      </PlayerSheet>
-    </Screen>
+    <PlayerSheet
+      backdrop={<Glow color="accent" isVisible={!isMissing} />}
+      onClose={() => navigation.goBack()}
+    >
+      {clip && (isMissing ? <MissingClipNotice clip={clip} /> : <ClipPlayback clip={clip} />)}
+      <ActivityBar focusedScreenName={route.name} />
+    </PlayerSheet>
   );
 }

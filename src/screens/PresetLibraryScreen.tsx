@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListHeading, ListRow } from '@/components/ListRow';
@@ -29,12 +29,6 @@ export function PresetLibraryScreen() {
   const selectPreset = useStoreValue('presets', (state) => state.selectPreset);
   const [menuPreset, setMenuPreset] = useState<TuningPreset | null>(null);
   const sheetPreset = useLastNonNull(menuPreset);
-  const scrollRef = useRef<ScrollView>(null);
-
-  // A new preset is listed near the top, while "More tunings" leaves the list at its end.
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [allPresets.length]);
 
   function selectAndGoBack(preset: TuningPreset) {
     void selectPreset(preset.id);
@@ -44,7 +38,8 @@ export function PresetLibraryScreen() {
   return (
     <Screen>
       <StackHeader title="Presets" />
-      <ScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
+      {/* The key resets the scroll offset, so that a new preset is visible near the top. */}
+      <ScrollView key={allPresets.length} showsVerticalScrollIndicator={false}>
         {groupPresets(allPresets).map(({ title, presets }) => (
           <View key={title}>
             <ListHeading title={title} />

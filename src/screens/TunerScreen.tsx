@@ -48,6 +48,7 @@ function TunerContent() {
     state.runningActivities.includes('recorder'),
   );
   const isInterrupted = useStoreValue('audio', (state) => state.isInterrupted);
+  const isBusy = useStoreValue('tuner', (state) => state.microphoneStatus === 'busy');
   const hasFailed = useStoreValue('tuner', (state) => state.microphoneStatus === 'failed');
   const retryMicrophone = useStoreValue('tuner', (state) => state.retryMicrophone);
   const retryAction = { label: 'Retry', onPress: retryMicrophone };
@@ -62,7 +63,7 @@ function TunerContent() {
       />
     );
   }
-  if (isInterrupted) {
+  if (isInterrupted || isBusy) {
     return (
       <EmptyState
         icon={Phone}

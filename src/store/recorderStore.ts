@@ -45,7 +45,7 @@ export async function createRecorderStore(context: StoreContext, clipLibrary: Cl
     return typeof freeBytes === 'number' && freeBytes < MIN_FREE_STORAGE_BYTES;
   }
 
-  return createStore<RecorderState>((set, get) => ({
+  const store = createStore<RecorderState>((set, get) => ({
     ...IDLE_STATE,
 
     async startRecording() {
@@ -83,4 +83,10 @@ export async function createRecorderStore(context: StoreContext, clipLibrary: Cl
       await audio.releaseActivity('recorder');
     },
   }));
+
+  // The permission is read again after a return to the app, so a take can start before the result.
+  permission.subscribe(({ status }) => {
+    if (status !== 'granted') void store.getState().stopRecording();
+  });
+  return store;
 }

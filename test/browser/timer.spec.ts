@@ -12,6 +12,8 @@ async function openDurationSheet(page: Page) {
   await openTool(page, 'Practice Timer');
   await pressButton(page, 'Duration, 20 min');
   await expect(page.getByRole('button', { name: 'Set 20 min' })).toBeInViewport({ ratio: 1 });
+  // This waits until the double-tap guard no longer covers the sheet.
+  await page.getByRole('heading', { name: 'Duration' }).hover();
 }
 
 async function dragElement(element: Locator, offset: { x: number; y: number }) {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { Screen } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, TRANSITION_MS } from '@/constants/tokens';
 import { SheetHandle } from '@/modals/SheetParts';
@@ -11,8 +12,14 @@ const DRAG_ACTIVATION_DISTANCE = 12;
 const DISMISS_DISTANCE = 120;
 const DISMISS_POINTS_PER_SEC = 900;
 
+interface PlayerSheetProps {
+  backdrop: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
 /** Puts a grab handle above its children, and closes when it is pressed or they are dragged down. */
-export function PlayerSheet({ onClose, children }: { onClose: () => void; children: ReactNode }) {
+export function PlayerSheet({ backdrop, onClose, children }: PlayerSheetProps) {
   const offsetY = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -28,10 +35,12 @@ export function PlayerSheet({ onClose, children }: { onClose: () => void; childr
   return (
     <GestureDetector gesture={dragGesture}>
       <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, dragStyle]}>
-        <Touchable label="Close" onPress={onClose} style={styles.handle}>
-          <SheetHandle />
-        </Touchable>
-        {children}
+        <Screen coversTabBar backdrop={backdrop}>
+          <Touchable label="Close" onPress={onClose} style={styles.handle}>
+            <SheetHandle />
+          </Touchable>
+          {children}
+        </Screen>
       </Animated.View>
     </GestureDetector>
   );

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ignoreSecondTap } from '@/components/DoubleTapGuard';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, TRANSITION_MS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
@@ -11,19 +11,15 @@ interface RecordButtonProps {
   isRecording: boolean;
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const MORPH_TIMING = { duration: TRANSITION_MS };
 
 /** A disc that becomes a square during a take. */
 export function RecordButton({ diameter, isRecording }: RecordButtonProps) {
   const { danger } = usePalette();
   const { startRecording, stopRecording } = useStores().recorder.getState();
-  // The second tap of a double tap would otherwise end the new take, or start another one.
-  const [isDebouncing, setIsDebouncing] = useState(false);
 
   function toggleRecording() {
-    setIsDebouncing(true);
-    setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_INTERVAL_MS);
+    ignoreSecondTap();
     void (isRecording ? stopRecording() : startRecording());
   }
 
@@ -33,13 +29,11 @@ export function RecordButton({ diameter, isRecording }: RecordButtonProps) {
   }));
 
   return (
-    <View collapsable={false} pointerEvents={isDebouncing ? 'none' : 'auto'}>
-      <Touchable label={isRecording ? 'Stop recording' : 'Record'} onPress={toggleRecording}>
-        <View style={[styles.ring, { width: diameter, height: diameter, borderColor: danger }]}>
-          <Animated.View style={[styles.symbol, { backgroundColor: danger }, morphStyle]} />
-        </View>
-      </Touchable>
-    </View>
+    <Touchable label={isRecording ? 'Stop recording' : 'Record'} onPress={toggleRecording}>
+      <View style={[styles.ring, { width: diameter, height: diameter, borderColor: danger }]}>
+        <Animated.View style={[styles.symbol, { backgroundColor: danger }, morphStyle]} />
+      </View>
+    </Touchable>
   );
 }
 

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { type ComponentProps, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ignoreSecondTap } from '@/components/DoubleTapGuard';
 import { MAX_PLAUSIBLE_SESSION_SEC, MIN_SESSION_SEC } from '@/constants/timer';
 import { SPACING } from '@/constants/tokens';
 import { useStores } from '@/hooks/useStores';
@@ -28,11 +29,13 @@ export function TimerControls({ status, isLabelValid }: TimerControlsProps) {
   const closeShortenSheet = () => setShortenSheet({ ...shortenSheet, isOpen: false });
 
   function handleStart() {
+    ignoreSecondTap();
     Keyboard.dismiss();
     void startTimer();
   }
 
   function handleFinish() {
+    ignoreSecondTap();
     const elapsedSec = getElapsedSec();
     if (elapsedSec > MAX_PLAUSIBLE_SESSION_SEC) setShortenSheet({ isOpen: true, elapsedSec });
     else void finishTimer();
@@ -44,6 +47,7 @@ export function TimerControls({ status, isLabelValid }: TimerControlsProps) {
   }
 
   async function handleDiscard() {
+    ignoreSecondTap();
     const elapsedSec = getElapsedSec();
     const canDiscard =
       elapsedSec < MIN_SESSION_SEC ||

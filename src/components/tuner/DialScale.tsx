@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { FONT_FAMILY } from '@/constants/tokens';
+import { NEEDLE_RANGE_CENTS } from '@/constants/tuner';
 import { usePalette } from '@/hooks/usePalette';
 import { useStoreValue } from '@/hooks/useStores';
-import { listIntegers } from '@/lib/numbers';
+import { clampToRange, isInRange, listIntegers } from '@/lib/numbers';
+import type { Reading } from '@/lib/tuning/reading';
 import { formatCents } from '@/lib/tuning/readoutFormat';
 import {
   buildArcPath,
@@ -18,6 +20,7 @@ const MAJOR_TICK_LENGTH = 30;
 const MINOR_TICK_LENGTH = 16;
 const LABEL_RADIUS = 157;
 const LABEL_SIZE = 12;
+const MIN_LABELED_SCALE = 0.5;
 
 const MAJOR_TICK_CENTS = [-50, -25, 0, 25, 50];
 const MINOR_TICK_CENTS = listIntegers({ min: -20, max: 20 })
@@ -34,13 +37,22 @@ const MINOR_TICKS_PATH = buildTicksPath(
   OUTER_RADIUS,
 );
 
+/** The label on which the needle stays: the center when in tune, or the end that it has reached. */
+function getCoveredLabel(reading: Reading | null): number | null {
+  if (reading?.status === 'inTune') return 0;
+  if (!reading || isInRange(reading.cents, NEEDLE_RANGE_CENTS)) return null;
+  return clampToRange(reading.cents, NEEDLE_RANGE_CENTS);
+}
+
 /** The ticks, their labels and the tolerance band. */
 export function DialScale({ scale }: { scale: number }) {
   const palette = usePalette();
   const toleranceCents = useStoreValue('settings', (settings) => settings.toleranceCents);
   const status = useStoreValue('tuner', ({ tuning }) => tuning.reading?.status);
-  // The needle covers the center label when it is in tune.
-  const labeledCents = MAJOR_TICK_CENTS.filter((cents) => cents !== 0 || status !== 'inTune');
+  const coveredCents = useStoreValue('tuner', ({ tuning }) => getCoveredLabel(tuning.reading));
+  const labeledCents = MAJOR_TICK_CENTS.filter(
+    (cents) => scale >= MIN_LABELED_SCALE && cents !== coveredCents,
+  );
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

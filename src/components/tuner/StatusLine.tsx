@@ -27,12 +27,21 @@ const ADVICE_APPEARANCES: Record<TuningAdvice, { icon: LucideIcon; direction?: s
   breakRisk: { icon: TriangleAlert, direction: 'tune down' },
   selectString: { icon: CircleQuestionMark },
   moveLock: { icon: CircleQuestionMark },
+  unrelatedPitch: { icon: CircleQuestionMark },
 };
 
 function selectHeardNote({ tuning: { reading }, config }: TunerState): string | null {
   const hasStrings = config.stringMidis.length > 0;
   if (!reading || !hasStrings || reading.heardMidi === reading.targetMidi) return null;
   return formatNote(reading.heardMidi, config.noteNaming);
+}
+
+function selectPrompt({
+  tuning: { lock },
+  config: { stringMidis, noteNaming },
+}: TunerState): string {
+  if (lock) return `play ${formatNote(stringMidis[lock.stringIndex], noteNaming)}`;
+  return stringMidis.length > 0 ? 'play a string' : 'play a note';
 }
 
 interface StatusTextProps {
@@ -66,18 +75,12 @@ export function StatusLine() {
   const advice = useStoreValue('tuner', ({ tuning }) => tuning.advice);
   const heardNote = useStoreValue('tuner', selectHeardNote);
   const isOwnTonePlaying = useStoreValue('tuner', (state) => state.isOwnTonePlaying);
-  const hasStrings = useStoreValue('tuner', ({ config }) => config.stringMidis.length > 0);
+  const prompt = useStoreValue('tuner', selectPrompt);
 
   if (isOwnTonePlaying)
     return <StatusText label="Paused" color="muted" detail="a tone is playing" />;
   if (!status) {
-    return (
-      <StatusText
-        label="Listening"
-        color="muted"
-        detail={hasStrings ? 'play a string' : 'play a note'}
-      />
-    );
+    return <StatusText label="Listening" color="muted" detail={prompt} />;
   }
 
   const { icon, direction } = ADVICE_APPEARANCES[advice];

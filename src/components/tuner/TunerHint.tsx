@@ -25,6 +25,14 @@ function selectChromaticHint({ tuning: { reading }, config }: TunerState): Hint 
 function selectHint(state: TunerState): Hint {
   const { tuning, config } = state;
   if (config.stringMidis.length === 0) return selectChromaticHint(state);
+  if (tuning.lock && tuning.lock.suggestedStringIndex !== null) {
+    const { stringIndex, suggestedStringIndex, lastPitch } = tuning.lock;
+    const isHigher = config.stringMidis[suggestedStringIndex] > config.stringMidis[stringIndex];
+    // Until the locked string has been heard, it can itself be the one that sounds so high.
+    return {
+      text: isHigher && lastPitch === null ? 'Too tight, or another string?' : 'Another string?',
+    };
+  }
   if (tuning.advice === 'breakRisk')
     return { text: 'Too tight. This string may break.', color: 'danger' };
   if (tuning.advice === 'selectString')
@@ -83,7 +91,7 @@ export function TunerHint() {
     const note = formatNote(config.stringMidis[suggestedIndex], config.noteNaming);
     return (
       <HintRow
-        text="Another string?"
+        {...hint}
         action={{ text: `Move lock to ${note}`, onPress: () => toggleLock(suggestedIndex) }}
       />
     );

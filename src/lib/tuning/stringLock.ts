@@ -12,11 +12,19 @@ export interface StringLock {
 const MAX_PEG_STEP_CENTS = 150;
 /** A string that has not been tuned yet is still expected within this distance of its note. */
 const OTHER_STRING_RANGE_CENTS = 100;
+/** Narrower until the locked string has been heard, because it may itself be far out of tune. */
+const INITIAL_OTHER_STRING_RANGE_CENTS = 50;
+/** No string can be tightened this far, so such a pitch is a harmonic or another sound. */
+const MAX_REACHABLE_CENTS = 1100;
 /** The first readings of a note can be transients. */
 const MIN_NOTE_DURATION_SEC = 0.1;
 
 export function createStringLock(stringIndex: number): StringLock {
   return { stringIndex, lastPitch: null, suggestedStringIndex: null };
+}
+
+export function isUnreachablePitch({ cents }: Reading): boolean {
+  return cents > MAX_REACHABLE_CENTS;
 }
 
 /** Distinguishes a locked string that moves gradually from a jump to another string. */
@@ -27,15 +35,18 @@ export function advanceStringLock(
 ): StringLock {
   const { pitch, noteDurationSec } = reading;
   const nearestMidi = findNearestMidi(pitch, stringMidis);
+  const rangeCents =
+    lock.lastPitch === null ? INITIAL_OTHER_STRING_RANGE_CENTS : OTHER_STRING_RANGE_CENTS;
   const isNearOtherString =
     nearestMidi !== stringMidis[lock.stringIndex] &&
-    getDistanceCents(pitch, nearestMidi) <= OTHER_STRING_RANGE_CENTS;
+    getDistanceCents(pitch, nearestMidi) <= rangeCents;
   const hasJumped =
     lock.lastPitch === null || getDistanceCents(pitch, lock.lastPitch) > MAX_PEG_STEP_CENTS;
 
   if (isNearOtherString && hasJumped) {
     return { ...lock, suggestedStringIndex: stringMidis.indexOf(nearestMidi) };
   }
-  const lastPitch = noteDurationSec >= MIN_NOTE_DURATION_SEC ? pitch : lock.lastPitch;
+  const isAttributable = noteDurationSec >= MIN_NOTE_DURATION_SEC && !isUnreachablePitch(reading);
+  const lastPitch = isAttributable ? pitch : lock.lastPitch;
   return { ...lock, lastPitch, suggestedStringIndex: null };
 }

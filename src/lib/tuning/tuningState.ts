@@ -22,6 +22,8 @@ export interface TuningState {
 /** A reading outlasts a dropout this short, such as a metronome click or the next pluck. */
 const DROPOUT_TIMEOUT_SEC = 0.2;
 
+const AMBIGUOUS_ADVICES: TuningAdvice[] = ['selectString', 'moveLock', 'unrelatedPitch'];
+
 export const INITIAL_TUNING_STATE: TuningState = {
   reading: null,
   advice: 'none',
@@ -46,7 +48,7 @@ function observeString(
   advice: TuningAdvice,
   stringMidis: number[],
 ): StringObservation | null {
-  if (stringMidis.length === 0 || advice === 'moveLock' || advice === 'selectString') return null;
+  if (stringMidis.length === 0 || AMBIGUOUS_ADVICES.includes(advice)) return null;
   if (!lock && isUnison(reading.targetMidi, stringMidis)) return null;
   return {
     stringIndex: lock?.stringIndex ?? stringMidis.indexOf(reading.targetMidi),

@@ -19,7 +19,7 @@ export function listViolatedInvariants(state: WalkState): string[] {
     services.appLifecycle.isInForeground() &&
     services.microphonePermission.status === 'granted' &&
     !services.audioSession.isCallActive;
-  const hasTunerFailed = stores.tuner.getState().microphoneStatus === 'failed';
+  const hasTunerFailed = ['busy', 'failed'].includes(stores.tuner.getState().microphoneStatus);
   const isSounding = services.audioOutput.hasPendingSound() || services.clipPlayer.isPlaying;
   const isMetronomePlaying = stores.metronome.getState().isPlaying;
   const isTimerRunning = stores.timer.getState().run?.state === 'running';

@@ -24,6 +24,15 @@ describe('starting a take', () => {
     },
   );
 
+  test('stops if the permission turns out to have been revoked in the background', async () => {
+    const { appLifecycle, microphonePermission, clipRecorder } = app.services;
+    appLifecycle.setInForeground(false);
+    microphonePermission.status = 'blocked';
+    appLifecycle.setInForeground(true);
+    await getRecorder().startRecording();
+    expect(clipRecorder.isMicrophoneOpen).toBe(false);
+  });
+
   test('starts one take for two simultaneous requests', async () => {
     await Promise.all([getRecorder().startRecording(), getRecorder().startRecording()]);
     expect(app.services.clipRecorder.preparedOptions).toHaveLength(1);

@@ -37,6 +37,24 @@ describe('a locked string', () => {
     expect(tuner.state.advice).toBe('breakRisk');
   });
 
+  test.each([
+    { stringIndex: G_STRING_INDEX, hz: getHz('G3', 320), expectedAdvice: 'breakRisk' },
+    { stringIndex: HIGH_E_STRING_INDEX, hz: 257, expectedAdvice: 'tuneUp' },
+  ])(
+    'advises $expectedAdvice when it starts near another string',
+    ({ stringIndex, hz, expectedAdvice }) => {
+      const tuner = createLockedGuitar(stringIndex);
+      tuner.playPitch(hz, 0.5);
+      expect(tuner.state.advice).toBe(expectedAdvice);
+    },
+  );
+
+  test('does not warn of its octave harmonic', () => {
+    const tuner = createLockedGuitar(G_STRING_INDEX);
+    tuner.playPitch(getHz('G4'), 0.5);
+    expect(tuner.state.advice).toBe('unrelatedPitch');
+  });
+
   test('suggests moving the lock when the pitch jumps to another string', () => {
     const tuner = createLockedGuitar(G_STRING_INDEX);
     tuner.playPitch(getHz('G3'), 1);

@@ -51,6 +51,26 @@ describe('the microphone', () => {
     expect(microphone.isOpen).toBe(false);
   });
 
+  test('opens by itself after a call during which it was requested', async () => {
+    const { services, microphone, getTunerState } = await openTuner();
+    services.audioSession.setCallActive(true);
+    await jest.advanceTimersByTimeAsync(0);
+    getTunerState().retryMicrophone();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(getTunerState().microphoneStatus).toBe('busy');
+    services.audioSession.setCallActive(false);
+    await jest.advanceTimersByTimeAsync(1500);
+    expect(microphone.isOpen).toBe(true);
+  });
+
+  test('fails when it cannot be opened', async () => {
+    const { process, getTunerState } = await openTuner();
+    process.failNext(/pitchSource.start/);
+    getTunerState().retryMicrophone();
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(getTunerState().microphoneStatus).toBe('failed');
+  });
+
   test('restarts once after a second without frames, and then fails', async () => {
     const { microphone, getTunerState } = await openTuner();
     const startSpy = jest.spyOn(microphone, 'start');

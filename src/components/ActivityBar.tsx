@@ -4,7 +4,7 @@ import { MetronomeBarItem } from '@/components/metronome/MetronomeBarItem';
 import { RecorderBarItem } from '@/components/recorder/RecorderBarItem';
 import { TimerBarItem } from '@/components/timer/TimerBarItem';
 import { ToneBarItem } from '@/components/tone/ToneBarItem';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH } from '@/constants/tokens';
 
 /** Shows the tools that run on other screens. It takes its own row, and has no height when empty. */
 export function ActivityBar({ focusedScreenName }: { focusedScreenName: string }) {
@@ -28,6 +28,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.sm,
   },
 });
