@@ -31,6 +31,7 @@ interface ActivityBarItemProps {
   action: { label: string; icon: LucideIcon; onPress: () => void };
 }
 
+const MIN_ITEM_WIDTH = 140;
 const MIN_DETAIL_WIDTH = 70;
 
 function ItemDetail({ text }: { text?: string }) {
@@ -38,7 +39,13 @@ function ItemDetail({ text }: { text?: string }) {
   return (
     <View onLayout={onLayout} style={styles.detail}>
       {width >= MIN_DETAIL_WIDTH && (
-        <AppText size="caption" color="muted" maxScale={MAX_FIXED_TEXT_SCALE} numberOfLines={1}>
+        <AppText
+          size="caption"
+          color="muted"
+          maxScale={MAX_FIXED_TEXT_SCALE}
+          numberOfLines={1}
+          style={styles.detailText}
+        >
           {text}
         </AppText>
       )}
@@ -58,6 +65,8 @@ export function ActivityBarItem({
 }: ActivityBarItemProps) {
   const palette = usePalette();
   const navigation = useNavigation();
+  // Explicit, because Yoga measures a row that has a growing child as the full available width.
+  const flexBasis = MIN_ITEM_WIDTH * Math.min(useTextScale(), MAX_FIXED_TEXT_SCALE);
   if (use(FocusedScreenContext) === screenName) return null;
 
   function openTool() {
@@ -81,10 +90,16 @@ export function ActivityBarItem({
   }
 
   return (
-    <Surface style={[styles.item, { borderColor: palette[color] }]}>
+    <Surface style={[styles.item, { flexBasis, borderColor: palette[color] }]}>
       <Touchable label={`Open ${toolName}, ${title}`} onPress={openTool} style={styles.link}>
-        <Icon icon={icon} color={color} />
-        <AppText weight="semibold" isTabular maxScale={MAX_FIXED_TEXT_SCALE} numberOfLines={1}>
+        <Icon icon={icon} size={20} color={color} />
+        <AppText
+          weight="semibold"
+          isTabular
+          maxScale={MAX_FIXED_TEXT_SCALE}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <ItemDetail text={detail} />
@@ -98,22 +113,13 @@ const styles = StyleSheet.create({
   item: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    // Without a fixed height, Yoga gives a row with a growing child the full available width.
-    height: MIN_TOUCH_SIZE + 2,
     marginTop: SPACING.xs,
     marginBottom: 6,
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  link: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    height: MIN_TOUCH_SIZE,
-    paddingLeft: 10,
-  },
-  // The detail uses only spare width, so it never makes the bar wrap.
-  detail: { flexGrow: 1, width: 1 },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm },
+  title: { flexShrink: 1, paddingLeft: 5 },
+  detail: { flex: 1 },
+  detailText: { paddingLeft: SPACING.sm },
 });
