@@ -1,5 +1,5 @@
 import { collectHarmonics, createHarmonics, measureCompleteness } from './harmonics';
-import { isSameNote, type HeldNote } from './note';
+import { isSameNote } from './note';
 import { findStrongestIndex, MAX_PARTIAL_COUNT, type Partials } from './partials';
 import { MIN_PITCH_HZ } from './range';
 import { convertDbToPower } from './units';
@@ -27,26 +27,26 @@ const MIN_UPWARD_LEAP_RATIO = 1.5;
 const NOTE_CHANGE_PENALTY = 0.25;
 
 /** If the strongest partial is less far above the noise, missing harmonics may only be masked. */
-const MASKING_SNR_DB = 30;
+const MASKING_SNR_DB = 25;
 
 export type Dip = { lagSec: number; cost: number };
 
-function getNoteChangePenalty(hz: number, heldNote: HeldNote | null): number {
-  if (!heldNote?.isEstablished) return 0;
-  const isUpwardLeap = hz > MIN_UPWARD_LEAP_RATIO * heldNote.repetitionHz;
+function getNoteChangePenalty(hz: number, establishedHz: number | null): number {
+  if (establishedHz === null) return 0;
+  const isUpwardLeap = hz > MIN_UPWARD_LEAP_RATIO * establishedHz;
   return isUpwardLeap ? UPWARD_LEAP_PENALTY : NOTE_CHANGE_PENALTY;
 }
 
 /**
  * The returned function finds the dip of YIN's normalised difference that is most likely the
- * period. It takes the role of YIN's absolute threshold.
+ * period, favouring `establishedHz` if there is one. It takes the role of YIN's absolute threshold.
  */
-export function createDipSearch(): (partials: Partials, heldNote: HeldNote | null) => Dip {
+export function createDipSearch(): (partials: Partials, establishedHz: number | null) => Dip {
   const whitenedPower = new Float64Array(MAX_PARTIAL_COUNT);
   const harmonics = createHarmonics();
   const maskingSnr = convertDbToPower(MASKING_SNR_DB);
 
-  return function findBestDip(partials, heldNote) {
+  return function findBestDip(partials, establishedHz) {
     const { count, unstretchedHz, notePower, noisePower } = partials;
     for (let index = 0; index < count; index++) {
       whitenedPower[index] = notePower[index] ** WHITENING_EXPONENT;
@@ -64,11 +64,11 @@ export function createDipSearch(): (partials: Partials, heldNote: HeldNote | nul
     for (let cycleCount = 1; cycleCount <= dipCount; cycleCount++) {
       const lagSec = interpolateDip(sinusoids, cycleCount / strongestHz);
       const hz = 1 / lagSec;
-      const isHeld = heldNote !== null && isSameNote(hz, heldNote.repetitionHz);
+      const isHeld = establishedHz !== null && isSameNote(hz, establishedHz);
       const penaltyScale = isHeld ? heldPenaltyScale : 1;
 
       // The cheapest terms come first, since a dip is abandoned once it cannot win.
-      let cost = isHeld ? 0 : getNoteChangePenalty(hz, heldNote);
+      let cost = isHeld ? 0 : getNoteChangePenalty(hz, establishedHz);
       cost += penaltyScale * PENALTY_PER_OCTAVE_DOWN * Math.log2(cycleCount);
       if (cost >= bestDip.cost) continue;
       cost += computeNormalizedDifference(sinusoids, lagSec);

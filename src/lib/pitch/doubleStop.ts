@@ -23,10 +23,10 @@ const INTERVALS = [
 const MAX_JUDGED_HARMONIC_NUMBER = 20;
 
 /** Each note must exceed the unexplained harmonics, those of neither note, by this much. */
-const MIN_NOTE_EXCESS_DB = 11;
+const MIN_NOTE_EXCESS_DB = 15;
 
 /** So must its overtones alone. In a single note, harmonic 9 is not far above 5 and 7. */
-const MIN_OVERTONE_EXCESS_DB = 5;
+const MIN_OVERTONE_EXCESS_DB = 8;
 
 /** Hysteresis: bow noise must not turn a double stop that is under way into its common period. */
 const MIN_HELD_OVERTONE_EXCESS_DB = -3;

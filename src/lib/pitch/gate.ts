@@ -33,6 +33,9 @@ const HOLD_TIMEOUT_SEC = 0.2;
 /** The noise of an attack and the resonance of the body have mostly faded after this long. */
 const ESTABLISHED_NOTE_SEC = 0.2;
 
+/** A wrong period can fit dense partials just well enough to be reported, but not this well. */
+const ESTABLISHED_NOTE_CONFIDENCE = 0.9;
+
 export type Gate = {
   getHeldNote(timeSec: number): HeldNote | null;
   /** Decides whether `note` is reported. A note that is becomes the held note. */
@@ -88,8 +91,12 @@ export function createGate(): Gate {
     if (!isAdmitted) return false;
 
     if (!isHeld) firstAdmittedSec = timeSec;
+    const isEstablished =
+      (isHeld && previousNote.isEstablished) ||
+      (timeSec - firstAdmittedSec >= ESTABLISHED_NOTE_SEC &&
+        note.confidence >= ESTABLISHED_NOTE_CONFIDENCE);
     lastAdmittedSec = timeSec;
-    heldNote = { ...note, isEstablished: timeSec - firstAdmittedSec >= ESTABLISHED_NOTE_SEC };
+    heldNote = { ...note, isEstablished };
     return true;
   }
 

@@ -43,9 +43,10 @@ export function createNoteSelector(): (partials: Partials, heldNote: HeldNote | 
 
   /** Leaves `partials.unstretchedHz` computed for the returned stiffness. */
   function findPeriod(partials: Partials, heldNote: HeldNote | null): Period {
+    const establishedHz = heldNote?.isEstablished ? heldNote.repetitionHz : null;
     const assumedStiffness = heldNote?.stiffness ?? 0;
     removeStretch(partials, assumedStiffness);
-    const dip = findBestDip(partials, heldNote);
+    const dip = findBestDip(partials, establishedHz);
     const period = { lagSec: dip.lagSec, stiffness: assumedStiffness };
     if (measureConfidence(partials, dip.lagSec) >= SUFFICIENT_CONFIDENCE) return period;
 
@@ -53,7 +54,7 @@ export function createNoteSelector(): (partials: Partials, heldNote: HeldNote | 
     if (stiffness === assumedStiffness) return period;
 
     removeStretch(partials, stiffness);
-    const secondDip = findBestDip(partials, heldNote);
+    const secondDip = findBestDip(partials, establishedHz);
     if (secondDip.cost < dip.cost) return { lagSec: secondDip.lagSec, stiffness };
     removeStretch(partials, assumedStiffness);
     return period;

@@ -2,7 +2,7 @@ import type { Signal } from './decimator';
 import type { Harmonics } from './harmonics';
 import type { Note } from './note';
 import { applyWindow, fillHannWindow } from './spectrum';
-import { CENTS_PER_NEPER, convertDbToPower } from './units';
+import { CENTS_PER_NEPER, convertDbToPower, getDistanceCents } from './units';
 
 /** Higher harmonics of a string are audibly sharp of its pitch. */
 export const MEASURED_HARMONIC_COUNT = 6;
@@ -31,6 +31,9 @@ const MAX_STEP_PERIOD_COUNT = 8;
 
 /** Limits the number of windows, each of which has a fixed cost, for the highest notes. */
 const MIN_STEP_SEC = 0.006;
+
+/** Even wide vibrato stays this close to the pitch of the longer window that chose the note. */
+const MAX_CORRECTION_CENTS = 50;
 
 export type HarmonicMeasurement = {
   readonly number: number;
@@ -158,6 +161,9 @@ export function createPhaseAdvanceMeter({
       applyWindow(samples, startIndex + step * stepLength, window, windowLength, windowed);
       advanceProbes(probes, windowLength, stepLength / rateHz, weight);
     }
-    return probes;
+    // Noise or the null of a beat can slip a phase by a whole cycle.
+    return probes.filter(
+      ({ fundamentalHz }) => getDistanceCents(fundamentalHz, hz) < MAX_CORRECTION_CENTS,
+    );
   };
 }
