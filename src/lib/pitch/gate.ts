@@ -25,6 +25,8 @@ const RUMBLE_CORNER_HZ = 150;
 /** A less prominent note must keep its pitch for this many hops, which a noise peak does not. */
 const CONFIRMATION_HOP_COUNT = 3;
 const MAX_CONFIRMATION_STEP_CENTS = 30;
+
+/** Just over the longest hop, so that the confirming hops are consecutive. */
 const MAX_CONFIRMATION_GAP_SEC = 0.07;
 
 /** A note stays held through a gap this long, such as one that a click causes. */

@@ -58,17 +58,20 @@ export function createPipeline(signal: Signal): (hopSec: number) => PitchReading
   }
 
   function readPitch(): PitchReading | null {
-    if (partials.count === 0) return null;
+    const heldNote = gate.getHeldNote(timeSec);
+    const noisePower = denoiser.getNoisePower();
+    if (!isLoudEnough(sumPower(partials), noisePower, heldNote !== null)) return null;
+
     const onsetShare = ringingFilter.attributePower(partials);
     removeWeakPartials(partials);
     if (isMainsHum(partials, onsetShare)) return null;
 
-    const heldNote = gate.getHeldNote(timeSec);
     const note = selectNote(partials, heldNote);
-    if (!gate.admitNote(note, denoiser.getNoisePower(), timeSec)) return null;
+    if (!gate.admitNote(note, noisePower, timeSec)) return null;
 
     if (!heldNote || !isSameNote(note.hz, heldNote.hz)) stabilizer.reset();
     const measurements = measureHarmonics(note, noteAgeSec);
+    // A piano's lowest notes can reach the microphone without any of their low harmonics.
     const hz = measurements.length > 0 ? stabilizer.update(measurements) : note.hz;
     return isInRange(hz) ? { hz, confidence: note.confidence } : null;
   }

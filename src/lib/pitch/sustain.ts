@@ -60,7 +60,8 @@ export function createSustainDetector(signal: Signal): SustainDetector {
 
     for (let bin = 0; bin < binCount; bin++) {
       lowestPower[bin] = Math.min(newestSlice[bin], middleSlice[bin], oldestSlice[bin]);
-      const minPower = minSliceRatio * Math.max(middleSlice[bin], oldestSlice[bin]);
+      const highestPower = Math.max(newestSlice[bin], middleSlice[bin], oldestSlice[bin]);
+      const minPower = minSliceRatio * highestPower;
       if (bin > minBurstBin && lowestPower[bin] < minPower) recordBurst(bin, minPower);
     }
     for (let bin = 0; bin < binCount; bin++) {
