@@ -37,6 +37,14 @@ export function transposeByCents(hz: number, cents: number): number {
   return hz * 2 ** (cents / 1200);
 }
 
+/** Returns `count` frequencies at equal intervals, by default across the tuner's range. */
+export function spreadOverRange(count: number, lowestHz = 27, highestHz = 4200): number[] {
+  return Array.from(
+    { length: count },
+    (_, index) => lowestHz * (highestHz / lowestHz) ** (index / (count - 1)),
+  );
+}
+
 /** Generates a sum of partials, leaving out those that start above the Nyquist frequency. */
 export function generateTone({
   hz,
