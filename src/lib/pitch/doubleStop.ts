@@ -9,9 +9,10 @@ import { convertDbToPower } from './units';
 /** The two notes as harmonic numbers of their common period, the louder one first. */
 export type DoubleStop = readonly [number, number];
 
-/** Sixths, thirds, the fourth and the fifth. The fourth is tried first: it also fits a fifth. */
+/** Every interval from a third to a sixth. The fifth is last, because a fourth also fits it. */
 const INTERVALS = [
   { lower: 5, upper: 8 },
+  { lower: 5, upper: 7 },
   { lower: 5, upper: 6 },
   { lower: 4, upper: 5 },
   { lower: 3, upper: 5 },
@@ -34,8 +35,8 @@ const MIN_HELD_OVERTONE_EXCESS_DB = -3;
 /** Without overtones as evidence, the common fundamental must be all but absent. */
 const MIN_PURE_NOTE_EXCESS_DB = 23;
 
-/** A phone's microphone can lose a lower fundamental, so its absence is no evidence there. */
-const MIN_RELIABLE_FUNDAMENTAL_HZ = 90;
+/** A phone's microphone loses what lies under a lower note, so its absence is no evidence. */
+const MIN_PURE_NOTE_HZ = 180;
 
 /** Sums the power that belongs to only one note of the interval, and to neither. */
 function dividePower(partials: Partials, commonHz: number, lower: number, upper: number) {
@@ -79,7 +80,7 @@ export function findDoubleStop(
       Math.min(lowerNote.overtones, upperNote.overtones) > minOvertoneRatio * unexplained;
     const arePureTones =
       upperNote.overtones === 0 &&
-      commonHz > MIN_RELIABLE_FUNDAMENTAL_HZ &&
+      lower * commonHz > MIN_PURE_NOTE_HZ &&
       softerPower > minPureNoteRatio * unexplained;
     if (!areRichTones && !arePureTones) continue;
     return lowerPower > upperPower ? [lower, upper] : [upper, lower];

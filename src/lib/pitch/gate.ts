@@ -40,7 +40,7 @@ const ESTABLISHED_NOTE_CONFIDENCE = 0.9;
 
 export type Gate = {
   getHeldNote(timeSec: number): HeldNote | null;
-  /** Decides whether `note` is reported. A note that is becomes the held note. */
+  /** Decides whether `note` is reported. If so, it becomes the held note. */
   admitNote(note: Note, noisePower: number, timeSec: number): boolean;
   releaseNote(): void;
 };

@@ -4,9 +4,10 @@ import { convertDbToPower } from './units';
 /** Covers the strong partials of a piano's lowest note. */
 export const MAX_HARMONIC_NUMBER = 40;
 
-/** A partial is a harmonic if it is within this fraction of that harmonic's frequency... */
+/** Vibrato and noise move a low harmonic by up to this fraction of its own frequency. */
 const MAX_DETUNING_RATIO = 0.04;
-/** ...and within this fraction of the fundamental, so that high harmonics do not match by chance. */
+
+/** A cap on that, as a fraction of the fundamental, lest high harmonics match by chance. */
 const MAX_OFFSET_RATIO = 0.18;
 
 /** A harmonic further under the strongest counts as partly missing. */

@@ -6,7 +6,7 @@ const MAINS_FREQUENCIES_HZ = [50, 60];
 /** A louder sound is reported even at a mains frequency, since it may be a note. */
 const MAX_HUM_LEVEL_DBFS = -50;
 
-/** Transformers and motors have little power above their eighth harmonic. */
+/** Transformers and motors have little power above this frequency. */
 const MAX_HUM_HZ = 425;
 
 /** Covers the drift of the grid, and the error of a weak peak's frequency. */
