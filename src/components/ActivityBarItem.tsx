@@ -2,15 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  type ColorToken,
-  MAX_FIXED_TEXT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-} from '@/constants/tokens';
+import { type ColorToken, MAX_FIXED_TEXT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { ignoreSecondTap } from './DoubleTapGuard';
 import { Icon } from './Icon';

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
+import { MIN_TOUCH_SIZE } from '@/constants/tokens';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useStoreValue } from '@/hooks/useStores';
 import { listBeatLevels } from '@/lib/metronome/beatPattern';
 import { BeatDot } from './BeatDot';
@@ -12,8 +13,8 @@ export function BeatDots() {
     useShallow((state) => listBeatLevels(state.config)),
   );
   const setBeatLevel = useStoreValue('metronome', (state) => state.setBeatLevel);
-  const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.md;
-  const fitsOneRow = levels.length * MIN_TOUCH_SIZE <= rowWidth;
+  const { width, onLayout } = useLayoutSize();
+  const fitsOneRow = width === 0 || levels.length * MIN_TOUCH_SIZE <= width;
   const firstRowLength = fitsOneRow ? levels.length : Math.ceil(levels.length / 2);
 
   const dots = levels.map((level, beatIndex) => (
@@ -26,7 +27,7 @@ export function BeatDots() {
   ));
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <View style={styles.row}>{dots.slice(0, firstRowLength)}</View>
       <View style={styles.row}>{dots.slice(firstRowLength)}</View>
     </View>
