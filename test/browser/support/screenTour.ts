@@ -85,6 +85,15 @@ async function visitRecorder(page: Page, inspectScreen: InspectScreen) {
   await pressButton(page, 'Close');
 }
 
+/** Adds sample sessions and clips, and selects the generated string as the input. */
+export async function loadSampleData(page: Page): Promise<void> {
+  await page.evaluate(() => window.pegbox.addSampleSessions(24));
+  await page.evaluate(() => window.pegbox.addSampleClips(4));
+  await page.reload();
+  await openTab(page, 'Tuner');
+  await page.evaluate(() => window.pegbox.simulate({ input: 'string' }));
+}
+
 /** Uses every tool with sample data and the largest presets, and pauses on each screen. */
 export async function visitEveryScreen(page: Page, onScreen: InspectScreen): Promise<void> {
   async function inspectScreen(screenName: string) {
@@ -92,12 +101,7 @@ export async function visitEveryScreen(page: Page, onScreen: InspectScreen): Pro
     await onScreen(screenName);
   }
 
-  await page.evaluate(() => window.pegbox.addSampleSessions(24));
-  await page.evaluate(() => window.pegbox.addSampleClips(4));
-  await page.reload();
-  await openTab(page, 'Tuner');
-  await page.evaluate(() => window.pegbox.simulate({ input: 'string' }));
-
+  await loadSampleData(page);
   await visitTuner(page, inspectScreen);
   await visitMetronome(page, inspectScreen);
   await visitTools(page, inspectScreen);
