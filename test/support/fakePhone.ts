@@ -21,7 +21,6 @@ export interface FakePhoneOptions {
 }
 
 export type FakePhone = Awaited<ReturnType<typeof createFakePhone>>;
-export type FakeServices = ReturnType<FakePhone['startProcess']>['services'];
 
 /** A phone whose storage and permission outlive each process. It requires Jest's fake timers. */
 export async function createFakePhone({

@@ -27,7 +27,7 @@ const ADVICE_APPEARANCES: Record<TuningAdvice, { icon: LucideIcon; direction?: s
   breakRisk: { icon: TriangleAlert, direction: 'tune down' },
   selectString: { icon: CircleQuestionMark },
   moveLock: { icon: CircleQuestionMark },
-  unrelatedPitch: { icon: CircleQuestionMark },
+  uncertainSource: { icon: CircleQuestionMark },
 };
 
 function selectHeardNote({ tuning: { reading }, config }: TunerState): string | null {

@@ -3,8 +3,8 @@ import { NEEDLE_RANGE_CENTS } from '@/constants/tuner';
 // Lengths are in points at a scale of 1.
 export const DIAL_WIDTH = 372;
 export const DIAL_HEIGHT = 226;
-export const PIVOT_X = DIAL_WIDTH / 2;
-export const PIVOT_Y = DIAL_HEIGHT;
+const PIVOT_X = DIAL_WIDTH / 2;
+const PIVOT_Y = DIAL_HEIGHT;
 export const DEGREES_PER_CENT = 53 / NEEDLE_RANGE_CENTS.max;
 
 export function getDialPoint(cents: number, radius: number) {

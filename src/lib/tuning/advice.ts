@@ -1,5 +1,5 @@
 import type { Reading } from './reading';
-import { isUnreachablePitch, type StringLock } from './stringLock';
+import { isAttributable, type StringLock } from './stringLock';
 
 export type TuningAdvice =
   | 'none'
@@ -8,8 +8,8 @@ export type TuningAdvice =
   /** The pitch is too far from every string to tell which one is being tuned. */
   | 'selectString'
   | 'moveLock'
-  /** The pitch is neither the locked string nor another one, such as a harmonic. */
-  | 'unrelatedPitch'
+  /** The pitch is far from the locked string, and may be a transient or a harmonic. */
+  | 'uncertainSource'
   | 'breakRisk';
 
 const MAX_STRING_DISTANCE_CENTS = 150;
@@ -17,9 +17,11 @@ const MAX_STRING_DISTANCE_CENTS = 150;
 export function selectAdvice(reading: Reading, lock: StringLock | null): TuningAdvice {
   const { cents, status } = reading;
   if (lock && lock.suggestedStringIndex !== null) return 'moveLock';
-  if (lock && isUnreachablePitch(reading)) return 'unrelatedPitch';
-  if (lock && cents > MAX_STRING_DISTANCE_CENTS) return 'breakRisk';
-  if (!lock && Math.abs(cents) > MAX_STRING_DISTANCE_CENTS) return 'selectString';
+  if (Math.abs(cents) > MAX_STRING_DISTANCE_CENTS) {
+    if (!lock) return 'selectString';
+    if (!isAttributable(reading)) return 'uncertainSource';
+    if (status === 'sharp') return 'breakRisk';
+  }
   if (status === 'inTune') return 'none';
   return status === 'flat' ? 'tuneUp' : 'tuneDown';
 }

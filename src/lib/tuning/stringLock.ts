@@ -17,14 +17,15 @@ const INITIAL_OTHER_STRING_RANGE_CENTS = 50;
 /** No string can be tightened this far, so such a pitch is a harmonic or another sound. */
 const MAX_REACHABLE_CENTS = 1100;
 /** The first readings of a note can be transients. */
-const MIN_NOTE_DURATION_SEC = 0.1;
+const MIN_NOTE_DURATION_SEC = 0.2;
 
 export function createStringLock(stringIndex: number): StringLock {
   return { stringIndex, lastPitch: null, suggestedStringIndex: null };
 }
 
-export function isUnreachablePitch({ cents }: Reading): boolean {
-  return cents > MAX_REACHABLE_CENTS;
+/** True if `reading` is settled, and within the locked string's reach. */
+export function isAttributable({ cents, noteDurationSec }: Reading): boolean {
+  return noteDurationSec >= MIN_NOTE_DURATION_SEC && cents <= MAX_REACHABLE_CENTS;
 }
 
 /** Distinguishes a locked string that moves gradually from a jump to another string. */
@@ -44,9 +45,9 @@ export function advanceStringLock(
     lock.lastPitch === null || getDistanceCents(pitch, lock.lastPitch) > MAX_PEG_STEP_CENTS;
 
   if (isNearOtherString && hasJumped) {
+    if (noteDurationSec < MIN_NOTE_DURATION_SEC) return lock;
     return { ...lock, suggestedStringIndex: stringMidis.indexOf(nearestMidi) };
   }
-  const isAttributable = noteDurationSec >= MIN_NOTE_DURATION_SEC && !isUnreachablePitch(reading);
-  const lastPitch = isAttributable ? pitch : lock.lastPitch;
+  const lastPitch = isAttributable(reading) ? pitch : lock.lastPitch;
   return { ...lock, lastPitch, suggestedStringIndex: null };
 }

@@ -22,7 +22,7 @@ export interface TuningState {
 /** A reading outlasts a dropout this short, such as a metronome click or the next pluck. */
 const DROPOUT_TIMEOUT_SEC = 0.2;
 
-const AMBIGUOUS_ADVICES: TuningAdvice[] = ['selectString', 'moveLock', 'unrelatedPitch'];
+const AMBIGUOUS_ADVICES: TuningAdvice[] = ['selectString', 'moveLock', 'uncertainSource'];
 
 export const INITIAL_TUNING_STATE: TuningState = {
   reading: null,

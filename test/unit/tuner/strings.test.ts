@@ -1,3 +1,6 @@
+import { trackSignal } from '@test/support/signals/readings';
+import { mixSignals } from '@test/support/signals/signal';
+import { generateTone } from '@test/support/signals/tones';
 import { createTuningSimulator, getHz, getMidi, GUITAR_STRINGS } from './tuningSimulator';
 
 const G_STRING_INDEX = 3;
@@ -49,10 +52,16 @@ describe('a locked string', () => {
     },
   );
 
+  test.each(['A3', 'B3'])('gives no advice for a transient at %s', (noteName) => {
+    const tuner = createLockedGuitar(G_STRING_INDEX);
+    tuner.playPitch(getHz(noteName), 0.15);
+    expect(tuner.state.advice).toBe('uncertainSource');
+  });
+
   test('does not warn of its octave harmonic', () => {
     const tuner = createLockedGuitar(G_STRING_INDEX);
     tuner.playPitch(getHz('G4'), 0.5);
-    expect(tuner.state.advice).toBe('unrelatedPitch');
+    expect(tuner.state.advice).toBe('uncertainSource');
   });
 
   test('suggests moving the lock when the pitch jumps to another string', () => {
@@ -132,4 +141,18 @@ describe('tuned strings', () => {
     tuner.playPitch(getHz('G3'), 1);
     expect(tuner.state.progress.tunedStringIndexes).toEqual([1]);
   });
+});
+
+test('targets only a sounding string when D4 and A4 are bowed together', () => {
+  const doubleStop = mixSignals(
+    generateTone({ hz: getHz('D4'), durationSec: 1.5, seed: 1 }),
+    generateTone({ hz: getHz('A4'), durationSec: 1.5, seed: 2 }),
+  );
+  const tuner = createTuningSimulator('G3 D4 A4 E5');
+  const targetMidis = trackSignal(doubleStop)
+    .flatMap(({ reading }) => tuner.playPitch(reading?.hz ?? null))
+    .flatMap(({ reading }) => reading?.targetMidi ?? []);
+
+  expect(targetMidis.length).toBeGreaterThan(20);
+  expect([getMidi('D4'), getMidi('A4')]).toEqual(expect.arrayContaining(targetMidis));
 });

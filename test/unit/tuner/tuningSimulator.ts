@@ -4,7 +4,7 @@ import { createAnnouncer } from '@/lib/tuning/announcer';
 import type { TunerConfig } from '@/lib/tuning/tunerConfig';
 import { advanceTuning, INITIAL_TUNING_STATE, toggleStringLock } from '@/lib/tuning/tuningState';
 
-export const FRAME_DURATION_SEC = 2048 / 44_100;
+const FRAME_DURATION_SEC = 2048 / 44_100;
 export const GUITAR_STRINGS = 'E2 A2 D3 G3 B3 E4';
 
 const parseMidis = (notation: string) => parseStringNotes(notation).map(convertNoteToMidi);
