@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
-import { ACTIVITY_POLICIES } from '@/audio/activityPolicy';
 import { playOneShotSound } from '@/audio/oneShotSound';
+import { createOwnSoundFilter, includesPitchedSound } from '@/audio/ownSoundFilter';
 import { createPitchListener, type MicrophoneStatus } from '@/audio/pitchListener';
 import { renderReferenceTone } from '@/audio/referenceTone';
 import { convertMidiToHz, type Note } from '@/lib/notes';
@@ -35,18 +35,15 @@ export interface TunerState {
 
 type PresetSource = ReadonlyStore<{ activePreset: { strings: Note[] } }>;
 
-/** A tone remains in the output buffer, the room and the analysis window after it has stopped. */
-const OWN_TONE_DECAY_SEC = 0.4;
-
 export function createTunerStore(
   { services, audio, notifier, settings, permission }: StoreContext,
   presets: PresetSource,
 ) {
   const getAnnouncement = createAnnouncer();
+  const filterOwnSound = createOwnSoundFilter();
   const readConfig = () =>
     createTunerConfig(settings.getState(), presets.getState().activePreset.strings);
   let isScreenFocused = false;
-  let sinceOwnToneSec = Infinity;
 
   const store = createStore<TunerState>((set, get) => ({
     config: readConfig(),
@@ -88,8 +85,7 @@ export function createTunerStore(
 
   function handlePitch(hz: number | null, elapsedSec: number): void {
     const state = store.getState();
-    sinceOwnToneSec = state.isOwnTonePlaying ? 0 : sinceOwnToneSec + elapsedSec;
-    const externalHz = sinceOwnToneSec > OWN_TONE_DECAY_SEC ? hz : null;
+    const externalHz = filterOwnSound(hz, elapsedSec, audio.getState().runningActivities);
     const tuning = advanceTuning(state.tuning, externalHz, elapsedSec, state.config);
     const trace = advanceTrace(
       state.trace,
@@ -130,10 +126,7 @@ export function createTunerStore(
   });
 
   audio.subscribe(({ runningActivities }) => {
-    // The tracker itself rejects metronome clicks, which are too short to be notes.
-    const isOwnTonePlaying = runningActivities.some(
-      (activity) => ACTIVITY_POLICIES[activity].isAudible && activity !== 'metronome',
-    );
+    const isOwnTonePlaying = includesPitchedSound(runningActivities);
     if (isOwnTonePlaying === store.getState().isOwnTonePlaying) return;
     store.setState(({ tuning }) => ({ isOwnTonePlaying, tuning: clearReading(tuning) }));
   });

@@ -29,7 +29,7 @@ const HYSTERESIS_CENTS = 14;
 /** A larger change within one frame is a new note. A wide vibrato changes by about 75 cents. */
 const NEW_NOTE_JUMP_CENTS = 80;
 
-export function getDistanceCents(firstPitch: number, secondPitch: number): number {
+export function getPitchDistanceCents(firstPitch: number, secondPitch: number): number {
   return 100 * Math.abs(firstPitch - secondPitch);
 }
 
@@ -48,7 +48,8 @@ function selectStableMidi(
 ): number {
   const nearestMidi = findNearestMidi(pitch, candidateMidis);
   if (currentMidi === null) return nearestMidi;
-  const gainCents = getDistanceCents(pitch, currentMidi) - getDistanceCents(pitch, nearestMidi);
+  const gainCents =
+    getPitchDistanceCents(pitch, currentMidi) - getPitchDistanceCents(pitch, nearestMidi);
   return gainCents > HYSTERESIS_CENTS ? nearestMidi : currentMidi;
 }
 
@@ -76,7 +77,7 @@ export function createReading(
   // The filter restarts with each note, or the needle would pass through "In tune" on its way.
   const isSameNote =
     previousReading?.targetMidi === targetMidi &&
-    getDistanceCents(rawPitch, previousReading.rawPitch) <= NEW_NOTE_JUMP_CENTS;
+    getPitchDistanceCents(rawPitch, previousReading.rawPitch) <= NEW_NOTE_JUMP_CENTS;
   const alpha = 1 - (config.smoothing / 100) * 0.9;
   const pitch = isSameNote
     ? previousReading.pitch + alpha * (rawPitch - previousReading.pitch)

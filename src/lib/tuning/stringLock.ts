@@ -1,4 +1,4 @@
-import { findNearestMidi, getDistanceCents, type Reading } from './reading';
+import { findNearestMidi, getPitchDistanceCents, type Reading } from './reading';
 
 export interface StringLock {
   stringIndex: number;
@@ -40,9 +40,9 @@ export function advanceStringLock(
     lock.lastPitch === null ? INITIAL_OTHER_STRING_RANGE_CENTS : OTHER_STRING_RANGE_CENTS;
   const isNearOtherString =
     nearestMidi !== stringMidis[lock.stringIndex] &&
-    getDistanceCents(pitch, nearestMidi) <= rangeCents;
+    getPitchDistanceCents(pitch, nearestMidi) <= rangeCents;
   const hasJumped =
-    lock.lastPitch === null || getDistanceCents(pitch, lock.lastPitch) > MAX_PEG_STEP_CENTS;
+    lock.lastPitch === null || getPitchDistanceCents(pitch, lock.lastPitch) > MAX_PEG_STEP_CENTS;
 
   if (isNearOtherString && hasJumped) {
     if (noteDurationSec < MIN_NOTE_DURATION_SEC) return lock;

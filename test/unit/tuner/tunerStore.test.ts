@@ -122,6 +122,23 @@ describe('tuned strings', () => {
   });
 });
 
+test.each([
+  { hz: 880, durationMs: 300, expectedMidi: undefined },
+  { hz: 880, durationMs: 600, expectedMidi: 81 },
+  { hz: 440, durationMs: 300, expectedMidi: 69 },
+])(
+  'reads $hz Hz as $expectedMidi after $durationMs ms beside the metronome',
+  async ({ hz, durationMs, expectedMidi }) => {
+    const { stores, microphone, getTunerState } = await openTuner();
+    microphone.hz = null;
+    await stores.metronome.getState().startMetronome();
+    await jest.advanceTimersByTimeAsync(1000);
+    microphone.hz = hz;
+    await jest.advanceTimersByTimeAsync(durationMs);
+    expect(getTunerState().tuning.reading?.heardMidi).toBe(expectedMidi);
+  },
+);
+
 describe('the reference tone', () => {
   test('suppresses the reading while it plays', async () => {
     const { services, getTunerState } = await openTuner();
