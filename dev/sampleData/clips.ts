@@ -71,32 +71,34 @@ export async function addSampleClips(services: Services, clipCount: number): Pro
   const newestSamples = NEWEST_SAMPLES.map(renderSample);
   const olderSample = renderSample(OLDER_SAMPLE);
 
-  async function writeClipFile(index: number): Promise<Clip> {
+  const samples = Array.from({ length: clipCount }, (_, index) => {
     const { name, contents, ...clipFields } = newestSamples[index] ?? olderSample;
     const id = crypto.randomUUID();
-    const fileName = `${id}.wav`;
     const createdAt = new Date(Date.now() - index * CLIP_INTERVAL_MS);
-    await writeFile(services.fileStore.getClipUri(fileName), contents);
-    return {
+    const clip: Clip = {
       ...clipFields,
       id,
-      fileName,
+      fileName: `${id}.wav`,
       name: name ?? formatDefaultClipName(createdAt),
       sizeBytes: contents.size,
       createdAt: createdAt.toISOString(),
       loop: false,
     };
-  }
+    return { clip, contents };
+  });
 
-  const clips: Clip[] = [];
-  while (clips.length < clipCount) {
-    const length = Math.min(WRITE_BATCH_SIZE, clipCount - clips.length);
-    const writes = Array.from({ length }, (_, offset) => writeClipFile(clips.length + offset));
-    clips.push(...(await Promise.all(writes)));
-  }
-
+  // The rows come first, or the app's launch scan could recover the files as unsaved takes.
   await createConnection(await services.openDatabase()).runTransaction(async (transaction) => {
     const recordings = createRecordingQueries(transaction);
-    for (const clip of clips) await recordings.put(clip);
+    for (const { clip } of samples) await recordings.put(clip);
   });
+
+  for (let startIndex = 0; startIndex < clipCount; startIndex += WRITE_BATCH_SIZE) {
+    const batch = samples.slice(startIndex, startIndex + WRITE_BATCH_SIZE);
+    await Promise.all(
+      batch.map(({ clip, contents }) =>
+        writeFile(services.fileStore.getClipUri(clip.fileName), contents),
+      ),
+    );
+  }
 }

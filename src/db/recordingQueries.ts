@@ -14,6 +14,7 @@ export type ClipCursor = Pick<Clip, 'createdAt' | 'id'>;
 export interface RecordingQueries extends TableQueries<Clip> {
   /** The newest clips that are older than `cursor`, or the newest of all without one. */
   listPage(pageSize: number, cursor?: ClipCursor): Promise<Clip[]>;
+  listFileNames(): Promise<string[]>;
   listFiles(): Promise<ClipFile[]>;
   getTotals(): Promise<ClipTotals>;
   deleteByFileNames(fileNames: string[]): Promise<void>;
@@ -34,6 +35,9 @@ const recordingRowSchema = v.object({
   waveform: v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.number())), []),
 });
 
+const fileNamesRowSchema = v.object({
+  fileNames: v.pipe(v.string(), v.parseJson(), v.array(v.string())),
+});
 const totalsRowSchema = v.object({ clipCount: v.number(), sizeBytes: v.number() });
 
 export function createRecordingQueries(executor: SqlExecutor): RecordingQueries {
@@ -56,6 +60,14 @@ export function createRecordingQueries(executor: SqlExecutor): RecordingQueries 
         cursor ? [cursor.createdAt, cursor.id, pageSize] : [pageSize],
       );
       return parseRows(recordingRowSchema, rows);
+    },
+
+    async listFileNames() {
+      // One row instead of thousands, because this runs at every launch.
+      const [row] = await executor.selectRows(
+        'SELECT json_group_array(fileName) AS fileNames FROM recordings',
+      );
+      return v.parse(fileNamesRowSchema, row).fileNames;
     },
 
     async listFiles() {

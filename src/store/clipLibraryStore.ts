@@ -37,7 +37,7 @@ export interface ClipLibraryState {
   markFilesMissing: (fileNames: string[]) => void;
 }
 
-export async function createClipLibraryStore(context: StoreContext) {
+export function createClipLibraryStore(context: StoreContext) {
   const { services, notifier, tryOperation } = context;
   const { recordings } = context.repository;
   // Makes each change to files, rows and state one step, so that a rename cannot undo a deletion.

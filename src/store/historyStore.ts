@@ -41,7 +41,7 @@ const PAGE_SIZE = 50;
 const LABEL_LOOKBACK_SESSION_COUNT = 200;
 const LOAD_FAILURE_MESSAGE = 'Couldn’t load your sessions.';
 
-export async function createHistoryStore({ repository, tryOperation }: StoreContext) {
+export function createHistoryStore({ repository, tryOperation }: StoreContext) {
   const queries = repository.sessions;
   // Serializes the list's operations, so that a page is not appended twice or after a deletion.
   const listMutex = new Mutex();
@@ -50,7 +50,7 @@ export async function createHistoryStore({ repository, tryOperation }: StoreCont
     return tryOperation(failureMessage, () => listMutex.runExclusive(operation));
   }
 
-  const store = createStore<HistoryState>((set, get) => {
+  return createStore<HistoryState>((set, get) => {
     async function loadNewestSessions(sessionCount: number): Promise<void> {
       const isLoaded = await tryListOperation(LOAD_FAILURE_MESSAGE, async () => {
         set({ ...(await queries.listPage(sessionCount)), listStatus: 'loaded' });
@@ -145,8 +145,4 @@ export async function createHistoryStore({ repository, tryOperation }: StoreCont
         }),
     };
   });
-
-  // Both reads are bounded index ranges, so launch time does not depend on the history's size.
-  await Promise.all([store.getState().loadWeek(), store.getState().loadRecentLabels()]);
-  return store;
 }

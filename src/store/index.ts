@@ -48,19 +48,21 @@ export async function createStores(services: Services, notifier: Notifier) {
     permission,
   };
   const clickScheduler = createClickScheduler(services.audioOutput.context, services.ticker);
-  const [presets, metronome, tone, history, clipLibrary] = await Promise.all([
+  const [presets, metronome, tone] = await Promise.all([
     createPresetStore(context),
     createMetronomeStore(context, clickScheduler),
     createToneStore(context),
-    createHistoryStore(context),
-    createClipLibraryStore(context),
   ]);
-  const [tuner, timer, recorder, player] = await Promise.all([
-    createTunerStore(context, presets),
-    createTimerStore(context, history),
-    createRecorderStore(context, clipLibrary),
-    createPlayerStore(context, clipLibrary),
-  ]);
+  const history = createHistoryStore(context);
+  const timer = await createTimerStore(context, history);
+
+  // The remaining reads grow with the user's data, so they are queued last and are not awaited.
+  void history.getState().loadWeek();
+  void history.getState().loadRecentLabels();
+  const clipLibrary = createClipLibraryStore(context);
+  const tuner = createTunerStore(context, presets);
+  const recorder = createRecorderStore(context, clipLibrary);
+  const player = createPlayerStore(context, clipLibrary);
 
   return {
     audio,

@@ -31,7 +31,7 @@ export function selectShownPositionMs({ scrubPositionMs, positionMs }: PlayerSta
   return scrubPositionMs ?? positionMs;
 }
 
-export async function createPlayerStore(context: StoreContext, clipLibrary: ClipLibrary) {
+export function createPlayerStore(context: StoreContext, clipLibrary: ClipLibrary) {
   const { audio, notifier } = context;
   const { fileStore, logError } = context.services;
   let playback: PlaybackClient | null = null;

@@ -34,7 +34,7 @@ const IDLE_STATE: TakeState = {
   recentLevels: Array<number>(LEVEL_BAR_COUNT).fill(0),
 };
 
-export async function createRecorderStore(context: StoreContext, clipLibrary: ClipLibrary) {
+export function createRecorderStore(context: StoreContext, clipLibrary: ClipLibrary) {
   const { services, audio, notifier, permission, settings } = context;
   const { addTake, waitForStorageScan } = clipLibrary.getState();
   /** A take that awaits its storage checks, so the coordinator does not know of it yet. */

@@ -49,6 +49,8 @@ const SCHEMA_STATEMENTS = [
     waveform TEXT NOT NULL
   )`,
   'CREATE INDEX recordingsByCreation ON recordings (createdAt, id)',
+  // Lets the library's totals skip the table, in which the waveforms take most of the space.
+  'CREATE INDEX recordingsBySize ON recordings (sizeBytes)',
 ];
 
 export async function createInitialSchema(transaction: SqlExecutor): Promise<void> {

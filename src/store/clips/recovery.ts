@@ -18,12 +18,11 @@ export async function scanClipStorage({
   repository,
 }: StoreContext): Promise<StorageScan> {
   const { fileStore } = services;
-  const [rows, storedFileNames, cacheUris] = await Promise.all([
-    repository.recordings.listFiles(),
+  const [rowFileNames, storedFileNames, cacheUris] = await Promise.all([
+    repository.recordings.listFileNames(),
     fileStore.listClipFileNames(),
     fileStore.listCacheUris(),
   ]);
-  const rowFileNames = rows.map(({ fileName }) => fileName);
   const orphanFileNames = excludeNames(storedFileNames, rowFileNames);
   return {
     missingFileNames: excludeNames(rowFileNames, storedFileNames),

@@ -64,7 +64,7 @@ describe('a playable file without a row', () => {
   });
 
   test.each([
-    /SELECT fileName/,
+    /json_group_array/,
     /listClipFileNames/,
     /listCacheUris/,
     /getFileInfo/,
