@@ -1,6 +1,7 @@
+import { isInRange } from '../numbers';
 import { MAX_HARMONIC_NUMBER, type Harmonics } from './harmonics';
 import { isSameNote, type HeldNote, type Note } from './note';
-import { isInRange } from './range';
+import { PITCH_RANGE_HZ } from './range';
 import { convertDbToPower, getDistanceCents } from './units';
 
 /** Below this, over a fifth of the denoised power does not repeat at the note's period. */
@@ -87,7 +88,7 @@ export function createGate(): Gate {
     const isHeld = previousNote !== null && isSameNote(note.hz, previousNote.hz);
     const isAdmitted =
       note.confidence >= MIN_CONFIDENCE &&
-      isInRange(note.hz) &&
+      isInRange(note.hz, PITCH_RANGE_HZ) &&
       isLoudEnough(note.harmonics.totalPower, noisePower, isHeld) &&
       (isHeld || confirmNewNote(note, timeSec));
     if (!isAdmitted) return false;

@@ -1,3 +1,4 @@
+import { isInRange } from '../numbers';
 import type { Signal } from './decimator';
 import { createDenoiser } from './denoiser';
 import { createGate, isLoudEnough } from './gate';
@@ -7,7 +8,7 @@ import { createNoteSelector } from './noteSelector';
 import { createOnsetDetector, ONSET_DELAY_SEC } from './onset';
 import { removeWeakPartials, sumPower } from './partials';
 import { createPhaseAdvanceMeter, MAX_SPAN_SEC } from './phaseAdvance';
-import { isInRange } from './range';
+import { PITCH_RANGE_HZ } from './range';
 import { createRingingFilter } from './ringing';
 import { createStabilizer } from './stabilizer';
 import { createSustainDetector } from './sustain';
@@ -73,7 +74,7 @@ export function createPipeline(signal: Signal): (hopSec: number) => PitchReading
     const measurements = measureHarmonics(note, noteAgeSec);
     // A piano's lowest notes can reach the microphone without any of their low harmonics.
     const hz = measurements.length > 0 ? stabilizer.update(measurements) : note.hz;
-    return isInRange(hz) ? { hz, confidence: note.confidence } : null;
+    return isInRange(hz, PITCH_RANGE_HZ) ? { hz, confidence: note.confidence } : null;
   }
 
   return function analyzeHop(hopSec) {

@@ -1,4 +1,4 @@
-import { getCentsOffset } from '../notes';
+import { getDistanceCents } from '../pitch/units';
 
 /** Clicks have no partial below 800 Hz, and their echoes are almost never read below this. */
 const MIN_ECHO_HZ = 500;
@@ -23,7 +23,7 @@ export function createEchoFilter() {
       if (durationSec < CONFIRMATION_SEC || dropoutSec > MAX_DROPOUT_SEC) durationSec = 0;
       return null;
     }
-    const isSameNote = Math.abs(getCentsOffset(hz, previousHz)) <= MAX_STEP_CENTS;
+    const isSameNote = getDistanceCents(hz, previousHz) <= MAX_STEP_CENTS;
     durationSec = elapsedSec + (isSameNote ? durationSec : 0);
     dropoutSec = 0;
     previousHz = hz;
