@@ -17,6 +17,8 @@ interface ActivityPolicy {
   isAudible?: boolean;
   usesOutputContext?: boolean;
   keepsScreenAwake?: boolean;
+  /** Once started, the activity waits for the next attempt if the session cannot be configured. */
+  toleratesSessionFailure?: boolean;
 }
 
 export const ACTIVITY_POLICIES: Record<AudioActivity, ActivityPolicy> = {
@@ -49,6 +51,7 @@ export const ACTIVITY_POLICIES: Record<AudioActivity, ActivityPolicy> = {
   countdown: {
     responses: { recording: 'continue', background: 'continue', interruption: 'continue' },
     usesOutputContext: true,
+    toleratesSessionFailure: true,
   },
   chime: {
     responses: { recording: 'defer', background: 'continue', interruption: 'continue' },

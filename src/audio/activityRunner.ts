@@ -1,4 +1,4 @@
-import { type AudioActivity, selectSessionConfig } from './activityPolicy';
+import { ACTIVITY_POLICIES, type AudioActivity, selectSessionConfig } from './activityPolicy';
 import type { AudioClient } from './audioClient';
 import type { SessionController } from './sessionController';
 
@@ -65,10 +65,11 @@ export function createActivityRunner(options: ActivityRunnerOptions) {
       await sessionController.applyConfig(config);
     } catch (error) {
       logError(error);
-      // A started countdown is silent, so it can wait for the next attempt.
-      requests
-        .filter((request) => request.activity !== 'countdown' || !startedRequests.has(request))
-        .forEach(options.onStartFailure);
+      for (const request of requests) {
+        const { toleratesSessionFailure } = ACTIVITY_POLICIES[request.activity];
+        if (!toleratesSessionFailure || !startedRequests.has(request))
+          options.onStartFailure(request);
+      }
       return;
     }
 
