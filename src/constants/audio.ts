@@ -5,6 +5,8 @@ export const TICK_INTERVAL_MS = 50;
 /** A fade-out that an audio client schedules in `stop` must end within this time. */
 export const OUTPUT_DRAIN_MS = 80;
 
+export const RECORD_QUALITIES = ['standard', 'high'] as const;
+
 /** Mono AAC formats of the recorder. */
 export const RECORDING_FORMATS = {
   standard: { sampleRateHz: 44_100, bitsPerSecond: 64_000 },
@@ -13,7 +15,7 @@ export const RECORDING_FORMATS = {
 
 export const QUALITY_LABELS = { standard: 'Standard', high: 'High' };
 
-export const QUALITY_OPTIONS = (['standard', 'high'] as const).map((value) => ({
+export const QUALITY_OPTIONS = RECORD_QUALITIES.map((value) => ({
   value,
   label: QUALITY_LABELS[value],
 }));

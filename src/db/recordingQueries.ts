@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import { RECORD_QUALITIES } from '@/constants/audio';
 import type { Clip, ClipFile, ClipTotals } from '@/lib/recorder/clips';
 import type { SqlExecutor } from './connection';
+import { selectPageRows } from './pagination';
 import {
   createTableQueries,
   parseRows,
@@ -29,7 +31,7 @@ const recordingRowSchema = v.object({
   id: v.string(),
   name: v.string(),
   durationMs: v.pipe(v.number(), v.minValue(1)),
-  quality: v.picklist(['standard', 'high']),
+  quality: v.picklist(RECORD_QUALITIES),
   createdAt: timestampSchema,
   loop: sqlBooleanSchema,
   waveform: v.fallback(v.pipe(v.string(), v.parseJson(), v.array(v.number())), []),
@@ -54,11 +56,12 @@ export function createRecordingQueries(executor: SqlExecutor): RecordingQueries 
     }),
 
     async listPage(pageSize, cursor) {
-      const filter = cursor ? 'WHERE (createdAt, id) < (?, ?)' : '';
-      const rows = await executor.selectRows(
-        `SELECT * FROM recordings ${filter} ORDER BY ${NEWEST_FIRST} LIMIT ?`,
-        cursor ? [cursor.createdAt, cursor.id, pageSize] : [pageSize],
-      );
+      const rows = await selectPageRows(executor, {
+        tableName: 'recordings',
+        timeColumn: 'createdAt',
+        pageSize,
+        cursor,
+      });
       return parseRows(recordingRowSchema, rows);
     },
 

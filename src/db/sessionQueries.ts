@@ -3,6 +3,7 @@ import { TIMER_MODES } from '@/constants/timer';
 import type { DayInterval, DayTotal } from '@/lib/history/days';
 import type { PracticeSession } from '@/lib/history/sessions';
 import type { SqlExecutor } from './connection';
+import { selectPageRows } from './pagination';
 import {
   createTableQueries,
   parseRows,
@@ -21,7 +22,7 @@ export interface SessionPage {
 }
 
 export interface SessionQueries extends TableQueries<PracticeSession> {
-  /** Newest first. The cursor is an index seek, so every page has the same cost. */
+  /** Newest first. */
   listPage(pageSize: number, cursor?: SessionCursor): Promise<SessionPage>;
   listDayTotals(days: DayInterval[]): Promise<DayTotal[]>;
   /** The labels among the newest `sessionCount` sessions, newest first, with repetitions. */
@@ -63,11 +64,12 @@ export function createSessionQueries(executor: SqlExecutor): SessionQueries {
     }),
 
     async listPage(pageSize, cursor) {
-      const whereClause = cursor ? 'WHERE (startedAt, id) < (?, ?)' : '';
-      const rows = await executor.selectRows(
-        `SELECT * FROM sessions ${whereClause} ORDER BY ${NEWEST_FIRST} LIMIT ?`,
-        cursor ? [cursor.startedAt, cursor.id, pageSize] : [pageSize],
-      );
+      const rows = await selectPageRows(executor, {
+        tableName: 'sessions',
+        timeColumn: 'startedAt',
+        pageSize,
+        cursor,
+      });
       // The cursor comes from the raw rows, so that a skipped corrupt row does not end the list.
       const isFullPage = rows.length === pageSize;
       return {

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { RECORD_QUALITIES } from '@/constants/audio';
 import {
   A4_RANGE_HZ,
   CHROMATIC_PRESET_ID,
@@ -17,7 +18,7 @@ export const settingsSchema = v.object({
   smoothing: v.fallback(createIntegerSchema(SMOOTHING_RANGE), 50),
   noteNaming: v.fallback(v.picklist(NOTE_NAMINGS), 'sharps'),
   transposition: v.fallback(v.picklist(TRANSPOSITIONS), 'C'),
-  recordQuality: v.fallback(v.picklist(['standard', 'high']), 'standard'),
+  recordQuality: v.fallback(v.picklist(RECORD_QUALITIES), 'standard'),
   theme: v.fallback(v.picklist(['light', 'dark', 'system']), 'system'),
   activePresetId: v.fallback(v.string(), CHROMATIC_PRESET_ID),
   hasSelectedPreset: v.fallback(v.boolean(), false),
